@@ -1,0 +1,38 @@
+const sharedOptions = {
+  moduleNameMapper: {
+    '\\.(css|m4a)$': '<rootDir>/test/assetModule.js',
+    '^@/(.*)$': '<rootDir>/src/$1',
+  },
+  clearMocks: true,
+};
+
+/** Screens and phone services run once for each platform. */
+function createPlatformProject(platform) {
+  return {
+    ...sharedOptions,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/**/*.test.tsx', '<rootDir>/src/services/**/*.test.ts'],
+    setupFilesAfterEnv: ['<rootDir>/test/setupProperties.ts', '<rootDir>/test/setupPlatform.ts'],
+  };
+}
+
+module.exports = {
+  // The first test of a file includes the cold Babel transform of every route.
+  testTimeout: 120_000,
+  workerIdleMemoryLimit: '1500MB',
+  projects: [
+    {
+      ...sharedOptions,
+      displayName: 'logic',
+      testMatch: ['<rootDir>/**/*.test.ts'],
+      testPathIgnorePatterns: ['/node_modules/', '<rootDir>/src/services/'],
+      transform: {
+        '\\.tsx?$': ['babel-jest', { configFile: false, presets: ['babel-preset-expo'] }],
+      },
+      setupFilesAfterEnv: ['<rootDir>/test/setupProperties.ts'],
+    },
+    createPlatformProject('ios'),
+    createPlatformProject('android'),
+  ],
+};
