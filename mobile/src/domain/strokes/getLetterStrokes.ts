@@ -1,0 +1,106 @@
+import { BASIC_STROKES } from './basicStrokes';
+import type { Stroke } from './stroke';
+
+/** A minimum and a maximum in percent of the unit square. */
+type Range = [number, number];
+/** A letter with the ranges that its bounding box takes in a composed letter. */
+type Component = [letter: string, xRange: Range, yRange: Range];
+
+const FULL_HEIGHT: Range = [13, 87];
+/** The index of the stroke that `lowerBranch` applies to. */
+const LOWERED_BRANCH_INDICES: Readonly<Record<string, number>> = { ㅝ: 2, ㅞ: 2 };
+const LOWERED_BRANCH_Y = 0.68;
+
+function doubleConsonant(letter: string, gap: number): Component[] {
+  return [
+    [letter, [11, 50 - gap / 2], [24, 76]],
+    [letter, [50 + gap / 2, 89], [24, 76]],
+  ];
+}
+
+/** The components of the 16 composed letters, in stroke order. */
+const COMPONENTS: Readonly<Record<string, readonly Component[]>> = {
+  ㄲ: doubleConsonant('ㄱ', 16),
+  ㄸ: doubleConsonant('ㄷ', 16),
+  ㅃ: doubleConsonant('ㅂ', 18),
+  ㅆ: doubleConsonant('ㅅ', 4),
+  ㅉ: doubleConsonant('ㅈ', 4),
+  ㅐ: [
+    ['ㅏ', [36, 64], FULL_HEIGHT],
+    ['ㅣ', [64, 64], FULL_HEIGHT],
+  ],
+  ㅒ: [
+    ['ㅑ', [36, 64], FULL_HEIGHT],
+    ['ㅣ', [64, 64], FULL_HEIGHT],
+  ],
+  ㅔ: [
+    ['ㅓ', [24, 49], FULL_HEIGHT],
+    ['ㅣ', [71, 71], FULL_HEIGHT],
+  ],
+  ㅖ: [
+    ['ㅕ', [24, 49], FULL_HEIGHT],
+    ['ㅣ', [71, 71], FULL_HEIGHT],
+  ],
+  ㅘ: [
+    ['ㅗ', [11, 55], [44, 68]],
+    ['ㅏ', [69, 89], FULL_HEIGHT],
+  ],
+  ㅙ: [
+    ['ㅗ', [11, 50], [44, 68]],
+    ['ㅐ', [64, 86], FULL_HEIGHT],
+  ],
+  ㅚ: [
+    ['ㅗ', [14, 63], [44, 68]],
+    ['ㅣ', [78, 78], FULL_HEIGHT],
+  ],
+  ㅝ: [
+    ['ㅜ', [13, 63], [50, 82]],
+    ['ㅓ', [58, 80], FULL_HEIGHT],
+  ],
+  ㅞ: [
+    ['ㅜ', [11, 53], [50, 82]],
+    ['ㅔ', [48, 88], FULL_HEIGHT],
+  ],
+  ㅟ: [
+    ['ㅜ', [14, 63], [52, 82]],
+    ['ㅣ', [78, 78], FULL_HEIGHT],
+  ],
+  ㅢ: [
+    ['ㅡ', [14, 63], [64, 64]],
+    ['ㅣ', [78, 78], FULL_HEIGHT],
+  ],
+};
+
+/** Returns the linear map from the extent of `values` to `range`, as a unit-square coordinate. */
+function createScale(values: number[], [start, end]: Range): (value: number) => number {
+  const min = Math.min(...values);
+  const extent = Math.max(...values) - min;
+  return (value) => (start + (extent === 0 ? 0 : ((value - min) / extent) * (end - start))) / 100;
+}
+
+/** Moves the branch of ㅓ or ㅔ below the bar of ㅜ, where ㅝ and ㅞ have it. */
+function lowerBranch(stroke: Stroke): Stroke {
+  return stroke.map(({ x }) => ({ x, y: LOWERED_BRANCH_Y }));
+}
+
+function getComponentStrokes([letter, xRange, yRange]: Component): Stroke[] {
+  const strokes = getLetterStrokes(letter);
+  const points = strokes.flat();
+  const scaleX = createScale(
+    points.map(({ x }) => x),
+    xRange,
+  );
+  const scaleY = createScale(
+    points.map(({ y }) => y),
+    yRange,
+  );
+  return strokes.map((stroke) => stroke.map(({ x, y }) => ({ x: scaleX(x), y: scaleY(y) })));
+}
+
+/** Returns the strokes of one of the 40 letters in stroke order. Draw them about 0.08 wide. */
+export function getLetterStrokes(letter: string): readonly Stroke[] {
+  const strokes = BASIC_STROKES[letter] ?? COMPONENTS[letter]?.flatMap(getComponentStrokes);
+  if (!strokes) throw new RangeError(`letter must be one of the 40 letters, got "${letter}"`);
+  const loweredIndex = LOWERED_BRANCH_INDICES[letter];
+  return strokes.map((stroke, index) => (index === loweredIndex ? lowerBranch(stroke) : stroke));
+}

@@ -1,0 +1,47 @@
+/** A position in the unit square: the origin is at the top left and y grows downward. */
+export interface Point {
+  x: number;
+  y: number;
+}
+
+/** A polyline of two or more points, in drawing direction. */
+export type Stroke = readonly Point[];
+
+export function getDistance(first: Point, second: Point): number {
+  return ((first.x - second.x) ** 2 + (first.y - second.y) ** 2) ** 0.5;
+}
+
+export function interpolatePoint(start: Point, end: Point, fraction: number): Point {
+  return { x: start.x + (end.x - start.x) * fraction, y: start.y + (end.y - start.y) * fraction };
+}
+
+export function getStrokeLength(stroke: Stroke): number {
+  return stroke.reduce(
+    (sum, point, index) => sum + getDistance(stroke[index - 1] ?? point, point),
+    0,
+  );
+}
+
+/** Returns the point at `fraction` (0 to 1) of the length of `stroke`. */
+export function getPointAtFraction(stroke: Stroke, fraction: number): Point {
+  let [previous] = stroke;
+  if (!previous) throw new RangeError('stroke must contain at least one point');
+
+  let remainingLength = getStrokeLength(stroke) * fraction;
+  for (const point of stroke) {
+    const segmentLength = getDistance(previous, point);
+    if (remainingLength < segmentLength) {
+      return interpolatePoint(previous, point, remainingLength / segmentLength);
+    }
+    remainingLength -= segmentLength;
+    previous = point;
+  }
+  return previous;
+}
+
+/** Returns `pointCount` points at equal distances along `stroke`, including both ends. */
+export function resampleStroke(stroke: Stroke, pointCount: number): Stroke {
+  return Array.from({ length: pointCount }, (_, index) =>
+    getPointAtFraction(stroke, index / (pointCount - 1)),
+  );
+}
