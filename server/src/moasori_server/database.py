@@ -1,5 +1,6 @@
 import asyncio
 from collections.abc import Mapping
+from datetime import UTC, datetime
 from typing import Any
 
 from sqlalchemy import URL, Engine, Executable, MetaData, NullPool, create_engine, exc, make_url
@@ -71,3 +72,8 @@ async def read_scalar(
             if not error.connection_invalidated:
                 raise
             return await execute_statement()
+
+
+def get_utc_now() -> datetime:
+    """Return naive UTC, as MySQL's DATETIME stores no time zone."""
+    return datetime.now(UTC).replace(tzinfo=None)

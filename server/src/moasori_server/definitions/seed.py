@@ -1,0 +1,46 @@
+from pathlib import Path
+
+from pydantic import TypeAdapter
+from sqlalchemy import case
+from sqlalchemy.dialects.mysql import insert
+
+from moasori_server.database import create_sync_engine
+from moasori_server.definitions.models import Word
+from moasori_server.definitions.schemas import SeedRecord
+from moasori_server.settings import PROJECT_DIRECTORY
+
+SEED_DIRECTORY = PROJECT_DIRECTORY / "data" / "definitions"
+BATCH_SIZE = 1000
+
+
+def load_seed_records(directory: Path = SEED_DIRECTORY) -> list[SeedRecord]:
+    adapter = TypeAdapter(list[SeedRecord])
+    return [
+        record
+        for path in sorted(directory.glob("level-*.json"))
+        for record in adapter.validate_json(path.read_bytes())
+    ]
+
+
+def seed_words(database_url: str, records: list[SeedRecord]) -> None:
+    """Insert or update records in one transaction. Imported definitions are kept."""
+    rows = [
+        {
+            "id": record.word_id,
+            "dictionary_entry_id": record.dictionary_entry_id,
+            "definitions": [definition.model_dump() for definition in record.definitions],
+            "is_imported": False,
+        }
+        for record in records
+    ]
+    with create_sync_engine(database_url).begin() as connection:
+        for start_index in range(0, len(rows), BATCH_SIZE):
+            statement = insert(Word).values(rows[start_index : start_index + BATCH_SIZE])
+            connection.execute(
+                statement.on_duplicate_key_update(
+                    dictionary_entry_id=statement.inserted.dictionary_entry_id,
+                    definitions=case(
+                        (Word.is_imported, Word.definitions), else_=statement.inserted.definitions
+                    ),
+                )
+            )

@@ -1,0 +1,22 @@
+import logging
+
+from fastapi import FastAPI, Request, status
+from fastapi.responses import JSONResponse
+
+from moasori_server.database import UNAVAILABLE_ERRORS
+
+logger = logging.getLogger(__name__)
+
+
+async def handle_unavailable_database(request: Request, error: Exception) -> JSONResponse:
+    logger.warning("Database unavailable for %s: %r", request.url.path, error)
+    return JSONResponse(
+        {"detail": "Database unavailable"},
+        status.HTTP_503_SERVICE_UNAVAILABLE,
+        headers={"Retry-After": "5", "Cache-Control": "no-store"},
+    )
+
+
+def add_error_handlers(app: FastAPI) -> None:
+    for error_type in UNAVAILABLE_ERRORS:
+        app.add_exception_handler(error_type, handle_unavailable_database)

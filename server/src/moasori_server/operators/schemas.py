@@ -1,0 +1,5 @@
+from moasori_server.schemas import CamelCaseModel
+
+
+class OperatorResponse(CamelCaseModel):
+    email: str
