@@ -1,0 +1,40 @@
+from sqlalchemy import select
+
+from moasori_server.definitions.models import Word
+from moasori_server.definitions.seed import load_seed_records, seed_words
+from tests.support.exports import build_document, build_entry
+from tests.support.requests import get_texts
+from tests.support.words import SEED_RECORDS, SHOP_ENTRY_ID, build_record
+
+
+def test_seeding_again_changes_nothing(database_url, connection):
+    expected_rows = connection.execute(select(Word)).all()
+
+    seed_words(database_url, SEED_RECORDS)
+
+    assert connection.execute(select(Word)).all() == expected_rows
+
+
+def test_seeding_updates_a_changed_definition(database_url, client):
+    seed_words(database_url, [build_record("1", SHOP_ENTRY_ID, 'A 가게\'s "100%" new text.')])
+
+    assert get_texts(client, "1") == ['A 가게\'s "100%" new text.']
+
+
+def test_seeding_keeps_imported_definitions(database_url, client, import_export):
+    import_export(build_document(build_entry(SHOP_ENTRY_ID, "Imported shop.")))
+
+    seed_words(database_url, SEED_RECORDS)
+
+    assert get_texts(client, "1") == ["Imported shop."]
+
+
+def test_seeding_stores_every_bundled_record(database_url, connection):
+    records = load_seed_records()
+
+    seed_words(database_url, records)
+
+    stored_definitions = dict(connection.execute(select(Word.id, Word.definitions)).all())
+    assert records
+    for record in records:
+        assert stored_definitions[record.word_id] == record.model_dump()["definitions"]
