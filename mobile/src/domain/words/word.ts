@@ -37,3 +37,13 @@ export interface Word {
   /** The usual pronunciation of a loanword, where it differs from `spokenForm`. */
   colloquialForm?: string;
 }
+
+/** An entry of a word file. Its `spokenForm` is the dictionary's, misprints included. */
+export interface WordEntry extends Word {
+  /** The standard pronunciation, on the few words whose dictionary entry breaks its rules. */
+  correctedSpokenForm?: string;
+}
+
+export function resolveWordEntry(entry: WordEntry): Word {
+  return entry.correctedSpokenForm ? { ...entry, spokenForm: entry.correctedSpokenForm } : entry;
+}

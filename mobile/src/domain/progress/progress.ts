@@ -1,0 +1,114 @@
+import {
+  countCompletedLessons,
+  EMPTY_COURSE_PROGRESS,
+  LESSON_COUNT,
+  type CourseProgress,
+} from '../course/lessonProgress';
+import { createNewCard, type Card, type ReviewLog } from '../scheduling/card';
+import { getStudyDay, type Moment, type TimeZone } from '../time/studyDay';
+import { WORD_COUNT } from '../words/wordIds';
+import { getDailyTotals, hasActivity, replaceDailyTotals, type DailyTotals } from './dailyTotals';
+import { DEFAULT_SETTINGS, type Settings } from './settings';
+
+export interface SessionRecord {
+  /** A decimal sequence number. */
+  id: string;
+  startedAt: number;
+  /** Null if the app was closed during the session. */
+  endedAt: number | null;
+  reviews: number;
+  newCards: number;
+  isFree: boolean;
+}
+
+/** The next unused sequence numbers. */
+export interface IdCounters {
+  nextReviewId: number;
+  nextSessionId: number;
+}
+
+/** Indexed by list number. A word with no entry is new. */
+export type CardTable = readonly (Card | undefined)[];
+
+/** Everything that stays in memory. Review logs and session records stay in storage. */
+export interface Progress {
+  cards: CardTable;
+  /** Ascending by study day; only days with activity. */
+  dailyTotals: readonly DailyTotals[];
+  course: CourseProgress;
+  settings: Settings;
+  counters: IdCounters;
+}
+
+/** One atomic change. Each field replaces the record with the same id. */
+export interface ProgressChange {
+  cards?: readonly Card[];
+  dailyTotals?: DailyTotals;
+  addedReview?: ReviewLog;
+  removedReviewId?: string;
+  /** A record with no reviews is deleted. */
+  session?: SessionRecord;
+  course?: CourseProgress;
+  settings?: Settings;
+  counters?: IdCounters;
+}
+
+export function createCardTable(): (Card | undefined)[] {
+  return new Array<Card | undefined>(WORD_COUNT + 1).fill(undefined);
+}
+
+export function createEmptyProgress(): Progress {
+  return {
+    cards: createCardTable(),
+    dailyTotals: [],
+    course: EMPTY_COURSE_PROGRESS,
+    settings: DEFAULT_SETTINGS,
+    counters: { nextReviewId: 0, nextSessionId: 0 },
+  };
+}
+
+export function getCard(cards: CardTable, wordId: string): Card {
+  return cards[Number(wordId)] ?? createNewCard(wordId);
+}
+
+/** True while the alphabet course is neither finished nor skipped. */
+export function isCoursePending({ course, settings }: Progress): boolean {
+  return !settings.courseSkipped && countCompletedLessons(course) < LESSON_COUNT;
+}
+
+/** A new card with no history needs no record. */
+export function needsRecord(card: Card): boolean {
+  return card.state !== 'new' || card.lastReviewId !== null;
+}
+
+function replaceCards(cards: CardTable, changedCards: readonly Card[]): CardTable {
+  const nextCards = cards.slice();
+  for (const card of changedCards) {
+    nextCards[Number(card.wordId)] = needsRecord(card) ? card : undefined;
+  }
+  return nextCards;
+}
+
+export function applyProgressChange(progress: Progress, change: ProgressChange): Progress {
+  return {
+    cards: change.cards ? replaceCards(progress.cards, change.cards) : progress.cards,
+    dailyTotals: change.dailyTotals
+      ? replaceDailyTotals(progress.dailyTotals, change.dailyTotals)
+      : progress.dailyTotals,
+    course: change.course ?? progress.course,
+    settings: change.settings ?? progress.settings,
+    counters: change.counters ?? progress.counters,
+  };
+}
+
+/**
+ * Westward travel can move the local date back by one day. The study day then stays on the day
+ * already studied, which keeps the streak and prevents a second allowance.
+ */
+export function getMoment(progress: Progress, timestamp: number, timeZone: TimeZone): Moment {
+  const localDay = getStudyDay(timestamp, timeZone);
+  const hasStudiedNextDay = hasActivity(getDailyTotals(progress.dailyTotals, localDay + 1));
+  const studyDay = hasStudiedNextDay ? localDay + 1 : localDay;
+  // Storage holds whole milliseconds.
+  return { timestamp: Math.floor(timestamp), timeZone, studyDay };
+}
