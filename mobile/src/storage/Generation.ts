@@ -1,0 +1,62 @@
+import type { JournaledStorage, Write } from './JournaledStorage';
+import { getChunkKeyPrefix, getRecordKey } from './keys';
+import { serializeValue, type Validator } from './storedValue';
+import { groupByChunk, validateRows, type Row, type Table } from './table';
+
+/** The new row for an id, or null to delete it. */
+export type RowChange = [id: number, row: Row | null];
+
+/** Reads one generation of keys, and prepares writes to it. */
+export class Generation {
+  constructor(
+    private readonly storage: JournaledStorage,
+    readonly number: number,
+  ) {}
+
+  async readRecord<Data>(name: string, validate: Validator<Data>): Promise<Data | undefined> {
+    const [record] = await this.storage.readValues([getRecordKey(this.number, name)], validate);
+    return record;
+  }
+
+  prepareRecordWrite(name: string, data: unknown): Write {
+    return [getRecordKey(this.number, name), serializeValue(data)];
+  }
+
+  /** Returns, in ascending order, the indexes of the chunks of `table` among `keys`. */
+  listChunkIndexes(table: Table<unknown>, keys: readonly string[]): number[] {
+    const prefix = getChunkKeyPrefix(this.number, table.name);
+    return keys
+      .filter((key) => key.startsWith(prefix))
+      .map((key) => Number(key.slice(prefix.length)))
+      .sort((first, second) => first - second);
+  }
+
+  /** Returns no rows for a chunk that is absent or corrupt. */
+  async readChunks(table: Table<unknown>, chunkIndexes: readonly number[]): Promise<Row[][]> {
+    const keys = chunkIndexes.map((chunkIndex) => this.getChunkKey(table, chunkIndex));
+    const chunks = await this.storage.readValues(keys, (data) => validateRows(table, data));
+    return chunks.map((rows) => rows ?? []);
+  }
+
+  prepareChunkWrite(table: Table<unknown>, chunkIndex: number, rows: readonly Row[]): Write {
+    return [this.getChunkKey(table, chunkIndex), rows.length > 0 ? serializeValue(rows) : null];
+  }
+
+  /** Merges `changes` into the chunks that hold them. Rows stay in ascending order of id. */
+  async prepareRowWrites(table: Table<unknown>, changes: readonly RowChange[]): Promise<Write[]> {
+    const changesByChunk = groupByChunk(table, changes, (change) => change[0]);
+    const chunks = await this.readChunks(table, [...changesByChunk.keys()]);
+    return [...changesByChunk].map(([chunkIndex, chunkChanges], position) => {
+      const rows = chunks[position] ?? [];
+      for (const [id, row] of chunkChanges) {
+        const index = rows.findLastIndex((candidate) => candidate[0] < id) + 1;
+        rows.splice(index, rows[index]?.[0] === id ? 1 : 0, ...(row ? [row] : []));
+      }
+      return this.prepareChunkWrite(table, chunkIndex, rows);
+    });
+  }
+
+  private getChunkKey(table: Table<unknown>, chunkIndex: number): string {
+    return getChunkKeyPrefix(this.number, table.name) + chunkIndex;
+  }
+}

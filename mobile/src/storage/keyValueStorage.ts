@@ -1,0 +1,10 @@
+/** The part of AsyncStorage that the app uses. */
+export interface KeyValueStorage {
+  getAllKeys(): Promise<readonly string[]>;
+  multiGet(keys: readonly string[]): Promise<readonly (readonly [string, string | null])[]>;
+  /** Atomic on both platforms. */
+  setItem(key: string, value: string): Promise<void>;
+  /** Not atomic on iOS. */
+  multiSet(entries: [string, string][]): Promise<void>;
+  multiRemove(keys: readonly string[]): Promise<void>;
+}

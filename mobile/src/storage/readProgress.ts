@@ -1,0 +1,79 @@
+import { EMPTY_COURSE_PROGRESS, type CourseProgress } from '@/domain/course/lessonProgress';
+import { createCardTable, type IdCounters, type Progress } from '@/domain/progress/progress';
+import { DEFAULT_SETTINGS, type Settings } from '@/domain/progress/settings';
+import type { Card, ReviewLog } from '@/domain/scheduling/card';
+
+import type { Generation } from './Generation';
+import { countersSchema, courseSchema, settingsSchema } from './recordSchemas';
+import { createValidator } from './storedValue';
+import { getChunkIndex, type Table } from './table';
+import { cardTable, dailyTotalsTable, reviewTable, sessionTable } from './tables';
+
+export async function readSettings(generation: Generation): Promise<Settings> {
+  const settings = await generation.readRecord('settings', createValidator(settingsSchema));
+  return settings ?? DEFAULT_SETTINGS;
+}
+
+export async function readCourse(generation: Generation): Promise<CourseProgress> {
+  const course = await generation.readRecord('course', createValidator(courseSchema));
+  return course ?? EMPTY_COURSE_PROGRESS;
+}
+
+/** Without a stored record, ids continue after the last chunk, so that no row is overwritten. */
+async function readCounters(generation: Generation, keys: readonly string[]): Promise<IdCounters> {
+  const getFirstFreeId = (table: Table<unknown>): number =>
+    ((generation.listChunkIndexes(table, keys).at(-1) ?? -1) + 1) * table.chunkSize;
+  const counters = await generation.readRecord('counters', createValidator(countersSchema));
+  return (
+    counters ?? {
+      nextReviewId: getFirstFreeId(reviewTable),
+      nextSessionId: getFirstFreeId(sessionTable),
+    }
+  );
+}
+
+/** Reads what start-up needs: no review log and no session record. */
+export async function readProgress(
+  generation: Generation,
+  keys: readonly string[],
+): Promise<Progress> {
+  const cards = createCardTable();
+  const cardChunkIndexes = generation.listChunkIndexes(cardTable, keys);
+  for (const rows of await generation.readChunks(cardTable, cardChunkIndexes)) {
+    for (const row of rows) {
+      cards[row[0]] = cardTable.decodeRow(row);
+    }
+  }
+  const dayChunkIndexes = generation.listChunkIndexes(dailyTotalsTable, keys);
+  const dayChunks = await generation.readChunks(dailyTotalsTable, dayChunkIndexes);
+  return {
+    cards,
+    dailyTotals: dayChunks.flat().map(dailyTotalsTable.decodeRow),
+    course: await readCourse(generation),
+    settings: await readSettings(generation),
+    counters: await readCounters(generation, keys),
+  };
+}
+
+/** Returns up to `limit` reviews of `card`, newest first, reading one key for each. */
+export async function readReviewHistory(
+  generation: Generation,
+  card: Card,
+  limit: number,
+): Promise<ReviewLog[]> {
+  const reviews: ReviewLog[] = [];
+  let reviewId = card.lastReviewId;
+  while (reviewId !== null && reviews.length < limit) {
+    const id = Number(reviewId);
+    const [rows] = await generation.readChunks(reviewTable, [getChunkIndex(reviewTable, id)]);
+    const row = rows?.find((candidate) => candidate[0] === id);
+    const review = row && reviewTable.decodeRow(row);
+    // The chain ends early at a quarantined chunk.
+    if (review?.wordId !== card.wordId) {
+      break;
+    }
+    reviews.push(review);
+    reviewId = review.previousReviewId;
+  }
+  return reviews;
+}
