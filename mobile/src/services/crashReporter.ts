@@ -1,0 +1,4 @@
+export interface CrashReporter {
+  /** Reports a handled error. It never throws. */
+  reportError(error: unknown): void;
+}
