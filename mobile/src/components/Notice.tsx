@@ -1,0 +1,40 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { TONES, type Tone } from '@/theme/tones';
+
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+
+interface NoticeProps extends PropsWithChildren {
+  icon: string;
+  title: string;
+  message?: string;
+  tone?: Tone;
+}
+
+/** A tinted note inside a screen. The children follow the message. */
+export function Notice({
+  icon,
+  title,
+  message,
+  tone = 'brand',
+  children,
+}: NoticeProps): ReactElement {
+  const { tintClassName, textColor } = TONES[tone];
+  return (
+    <View
+      role={tone === 'danger' ? 'alert' : undefined}
+      className={`gap-1 rounded-tile px-4 py-3 ${tintClassName}`}
+    >
+      <View className="flex-row items-center gap-2">
+        <Icon name={icon} size={14} color={textColor} />
+        <AppText variant="caption" weight="heavy" color={textColor} className="shrink">
+          {title}
+        </AppText>
+      </View>
+      {message !== undefined && <AppText variant="caption">{message}</AppText>}
+      {children}
+    </View>
+  );
+}

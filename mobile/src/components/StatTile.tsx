@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { TONES, type Tone } from '@/theme/tones';
+
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Panel } from './Panel';
+
+interface StatTileProps {
+  icon: string;
+  tone: Tone;
+  value: string;
+  label: string;
+}
+
+/** One figure. Place several in a wrapping row. */
+export function StatTile({ icon, tone, value, label }: StatTileProps): ReactElement {
+  return (
+    <Panel
+      accessible
+      accessibilityLabel={`${label}: ${value}`}
+      className="w-20 grow items-center px-2 py-3"
+    >
+      <View className="flex-row items-center gap-1.5">
+        <Icon name={icon} size={15} color={TONES[tone].textColor} />
+        <AppText variant="heading">{value}</AppText>
+      </View>
+      <AppText variant="caption" color="muted" className="text-center">
+        {label}
+      </AppText>
+    </Panel>
+  );
+}
