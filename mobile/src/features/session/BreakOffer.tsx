@@ -1,0 +1,41 @@
+import { useRef, type ReactElement } from 'react';
+import { useStore } from 'zustand';
+
+import { Button } from '@/components/Button';
+import { Dialog } from '@/components/Dialog';
+import { useStores } from '@/stores/AppContext';
+
+import { formatCount } from '../formatting/formatText';
+
+interface BreakOfferProps {
+  remainingCount: number;
+  onFinish(): void;
+}
+
+export function BreakOffer({ remainingCount, onFinish }: BreakOfferProps): ReactElement {
+  const { sessionStore } = useStores();
+  const isVisible = useStore(sessionStore, (state) => state.breakOffer === 'visible');
+  const { dismissBreakOffer } = sessionStore.getState();
+  const shouldFinish = useRef(false);
+
+  return (
+    <Dialog
+      isVisible={isVisible}
+      icon="mug-hot"
+      tone="success"
+      title="That’s your ten minutes"
+      message={`${formatCount(remainingCount, 'card')} to go. Stop now and they will wait for you.`}
+      onDismiss={dismissBreakOffer}
+      onHidden={() => shouldFinish.current && onFinish()}
+    >
+      <Button
+        label="Finish for today"
+        onPress={() => {
+          shouldFinish.current = true;
+          dismissBreakOffer();
+        }}
+      />
+      <Button label="Keep going" variant="secondary" onPress={dismissBreakOffer} />
+    </Dialog>
+  );
+}

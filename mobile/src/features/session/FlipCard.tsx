@@ -1,0 +1,45 @@
+import { useState, type ReactElement } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { Screen } from '@/components/Screen';
+import type { Grade } from '@/domain/scheduling/card';
+import { useServices } from '@/stores/AppContext';
+
+import { formatMeanings } from '../wordCard/WordAnswer';
+import { CardFooter } from './CardFooter';
+import type { CardProps } from './cardProps';
+import { GradeButtons } from './GradeButtons';
+import { WordFace } from './WordFace';
+
+export function FlipCard({ header, word, card, onGrade, onKnown }: CardProps): ReactElement {
+  const { haptics } = useServices();
+  const [isRevealed, setIsRevealed] = useState(false);
+
+  function revealAnswer(): void {
+    setIsRevealed(true);
+    AccessibilityInfo.announceForAccessibility(formatMeanings(word));
+  }
+
+  function submitGrade(grade: Grade): void {
+    haptics.playHaptic('selection');
+    onGrade(grade);
+  }
+
+  return (
+    <Screen
+      header={header}
+      footer={
+        <CardFooter card={card} onKnown={onKnown}>
+          {isRevealed ? (
+            <GradeButtons card={card} onGrade={submitGrade} />
+          ) : (
+            <Button label="Show answer" onPress={revealAnswer} />
+          )}
+        </CardFooter>
+      }
+    >
+      <WordFace word={word} card={card} isRevealed={isRevealed} />
+    </Screen>
+  );
+}

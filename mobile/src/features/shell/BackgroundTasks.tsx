@@ -1,0 +1,11 @@
+import { useStores } from '@/stores/AppContext';
+
+import { useClockTicks } from './useClockTicks';
+import { useForegroundEffect } from './useForegroundEffect';
+
+/** A component of its own, so that its subscriptions do not re-render the navigator. */
+export function BackgroundTasks(): null {
+  useClockTicks();
+  useForegroundEffect(useStores().audioStore.getState().detectVoice);
+  return null;
+}
