@@ -22,15 +22,28 @@ export const NO_ENTITLEMENT: Entitlement = {
   lastVerified: 0,
 };
 
-/** A subscription that the store last reported as active lasts through the grace period. */
+export type EntitlementStatus = 'free' | 'active' | 'grace' | 'expired' | 'lifetime';
+
+/** The grace period applies only to a subscription that the store last reported as active. */
+export function getEntitlementStatus(
+  { product, active, expiresAt }: Entitlement,
+  timestamp: number,
+): EntitlementStatus {
+  if (product === 'lifetime' && active) {
+    return 'lifetime';
+  }
+  if (expiresAt === null) {
+    return 'free';
+  }
+  if (!active || timestamp > expiresAt + GRACE_PERIOD_MS) {
+    return 'expired';
+  }
+  return timestamp > expiresAt ? 'grace' : 'active';
+}
+
 export function isEntitlementActive(entitlement: Entitlement, timestamp: number): boolean {
-  if (!entitlement.active) {
-    return false;
-  }
-  if (entitlement.product === 'lifetime') {
-    return true;
-  }
-  return entitlement.expiresAt !== null && timestamp <= entitlement.expiresAt + GRACE_PERIOD_MS;
+  const status = getEntitlementStatus(entitlement, timestamp);
+  return status !== 'free' && status !== 'expired';
 }
 
 export type SessionAccess = 'paid' | 'free' | 'locked';
