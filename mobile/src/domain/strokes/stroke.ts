@@ -7,6 +7,8 @@ export interface Point {
 /** A polyline of two or more points, in drawing direction. */
 export type Stroke = readonly Point[];
 
+const TANGENT_FRACTION = 0.01;
+
 export function getDistance(first: Point, second: Point): number {
   return ((first.x - second.x) ** 2 + (first.y - second.y) ** 2) ** 0.5;
 }
@@ -44,4 +46,11 @@ export function resampleStroke(stroke: Stroke, pointCount: number): Stroke {
   return Array.from({ length: pointCount }, (_, index) =>
     getPointAtFraction(stroke, index / (pointCount - 1)),
   );
+}
+
+/** Returns the direction at `fraction` of the length, in degrees clockwise from the x axis. */
+export function getStrokeAngle(stroke: Stroke, fraction: number): number {
+  const start = getPointAtFraction(stroke, Math.max(0, fraction - TANGENT_FRACTION));
+  const end = getPointAtFraction(stroke, fraction + TANGENT_FRACTION);
+  return (Math.atan2(end.y - start.y, end.x - start.x) * 180) / Math.PI;
 }

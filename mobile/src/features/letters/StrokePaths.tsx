@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { Path } from 'react-native-svg';
+
+import type { Stroke } from '@/domain/strokes/stroke';
+import type { ColorName } from '@/theme/tokens';
+import { useColors } from '@/theme/useColors';
+
+import { formatStrokePath, PEN_PROPS } from './strokeDrawing';
+
+const OUTLINE_OPACITY = 0.22;
+
+interface StrokePathsProps {
+  strokes: readonly Stroke[];
+  color: ColorName;
+  isOutline?: boolean;
+}
+
+/** One path for all strokes, so that a translucent outline is no darker where they cross. */
+export function StrokePaths({
+  strokes,
+  color,
+  isOutline = false,
+}: StrokePathsProps): ReactElement | null {
+  const colors = useColors();
+  if (strokes.length === 0) {
+    return null;
+  }
+  return (
+    <Path
+      {...PEN_PROPS}
+      d={strokes.map(formatStrokePath).join('')}
+      stroke={colors[color]}
+      strokeOpacity={isOutline ? OUTLINE_OPACITY : 1}
+    />
+  );
+}
