@@ -1,6 +1,6 @@
 import { shuffleItems, type RandomSource } from '../random';
 import { isGradedStep, isLetterIntroStep } from './lesson';
-import type { GradedStep, Lesson, LessonStep } from './lesson';
+import type { GradedStep, Lesson, LessonStep, LetterIntroStep } from './lesson';
 import { getTestedLetters } from './missedLetters';
 
 export type LetterMissCounts = Readonly<Record<string, number>>;
@@ -32,14 +32,22 @@ function findStepsForLetter(letter: string, input: DrillInput): GradedStep[] {
     .filter((step) => getTestedLetters(step).includes(letter));
 }
 
-/** Repeats the intros of the most missed letters, then tests them with steps of the course. */
-export function buildDrill(input: DrillInput, random: RandomSource): Drill {
-  const getMissCount = (letter: string): number => input.missCounts[letter] ?? 0;
-  const introSteps = input.lessons
+/** Returns the intro step of each letter that a drill would cover, most missed first. */
+export function findDrillIntroSteps(
+  missCounts: LetterMissCounts,
+  lessons: readonly Lesson[],
+): LetterIntroStep[] {
+  const getMissCount = (letter: string): number => missCounts[letter] ?? 0;
+  return lessons
     .flatMap(({ steps }) => steps.filter(isLetterIntroStep))
     .filter(({ glyph }) => getMissCount(glyph) > 0)
     .sort((first, second) => getMissCount(second.glyph) - getMissCount(first.glyph))
     .slice(0, MAX_LETTER_COUNT);
+}
+
+/** Repeats the intros of the most missed letters, then tests them with steps of the course. */
+export function buildDrill(input: DrillInput, random: RandomSource): Drill {
+  const introSteps = findDrillIntroSteps(input.missCounts, input.lessons);
   const letters = introSteps.map(({ glyph }) => glyph);
   const gradedSteps = new Set(
     letters.flatMap((letter) =>

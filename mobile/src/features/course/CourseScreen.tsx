@@ -1,0 +1,95 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Pressable } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Badge } from '@/components/Badge';
+import { Button } from '@/components/Button';
+import { Panel } from '@/components/Panel';
+import { Screen } from '@/components/Screen';
+import { TitleHeader } from '@/components/TitleHeader';
+import { getLessons } from '@/content/lessons';
+import { findDrillIntroSteps } from '@/domain/course/buildDrill';
+import {
+  countCompletedLessons,
+  getLessonProgress,
+  LESSON_COUNT,
+} from '@/domain/course/lessonProgress';
+import { useProgress } from '@/stores/useProgress';
+
+import { getSessionHref } from '../session/sessionRoutes';
+import { CourseLink } from './CourseLink';
+import { LessonRow } from './LessonRow';
+
+function LetterChartButton(): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      accessibilityLabel="Letter chart"
+      onPress={() => router.navigate('/letters')}
+      className="min-h-target max-w-36 justify-center active:opacity-60"
+    >
+      <Badge icon="table-cells" label="Letter chart" />
+    </Pressable>
+  );
+}
+
+function CourseCompleteCard(): ReactElement {
+  return (
+    <Panel tone="success" className="gap-1 p-4">
+      <AppText role="heading" variant="heading">
+        You can read Korean
+      </AppText>
+      <AppText variant="caption">Put it to work on real words, or replay any lesson below.</AppText>
+      <Button
+        label="Learn words"
+        className="mt-2"
+        onPress={() => router.navigate(getSessionHref('all'))}
+      />
+    </Panel>
+  );
+}
+
+export function CourseScreen(): ReactElement {
+  const { course } = useProgress().progress;
+  const lessons = getLessons();
+  const drillSteps = findDrillIntroSteps(course.letterMissCounts, lessons);
+  return (
+    <Screen isTab header={<TitleHeader title="The alphabet" action={<LetterChartButton />} />}>
+      {countCompletedLessons(course) === LESSON_COUNT && <CourseCompleteCard />}
+      {drillSteps.length > 0 && (
+        <CourseLink
+          href="/drill"
+          icon="bullseye"
+          tone="warning"
+          title="Drill your tricky letters"
+          subtitle={`A minute or two on ${drillSteps.map(({ glyph }) => glyph).join(' ')}`}
+        />
+      )}
+      {lessons.map((lesson) => (
+        <LessonRow
+          key={lesson.id}
+          lesson={lesson}
+          progress={getLessonProgress(course, lesson.id)}
+        />
+      ))}
+      <AppText role="heading" variant="heading" className="mt-2">
+        Explore
+      </AppText>
+      <CourseLink
+        href="/playground"
+        icon="cubes"
+        tone="vowel"
+        title="Block playground"
+        subtitle="Build any block and hear it"
+      />
+      <CourseLink
+        href="/guide"
+        icon="ear-listen"
+        tone="brand"
+        title="Sound guide"
+        subtitle="Why words sound the way they do"
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,83 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Icon } from '@/components/Icon';
+import { RaisedPressable } from '@/components/RaisedPressable';
+import { Tile } from '@/components/Tile';
+import type { Lesson } from '@/domain/course/lesson';
+import type { LessonProgress } from '@/domain/course/lessonProgress';
+import { TONES } from '@/theme/tones';
+
+import { formatScore } from './formatScore';
+
+const STATE_STYLES = {
+  locked: { tone: 'neutral', titleColor: 'muted', faceClassName: 'bg-background border-border' },
+  available: { tone: 'brand', titleColor: 'ink', faceClassName: 'bg-surface border-brand' },
+  completed: { tone: 'success', titleColor: 'ink', faceClassName: TONES.neutral.outlineClassName },
+} as const;
+
+function LessonStatus({ state, bestScore }: LessonProgress): ReactElement {
+  switch (state) {
+    case 'locked':
+      return <Icon name="lock" />;
+    case 'available':
+      return (
+        <View className="rounded-full border-b-edge border-success-edge bg-success px-4 py-2">
+          <AppText variant="caption" weight="heavy" color="on-fill" maxFontSizeMultiplier={1.2}>
+            Start
+          </AppText>
+        </View>
+      );
+    case 'completed':
+      return (
+        <View className="items-center gap-0.5">
+          <Icon name="circle-check" size={22} color="success-text" />
+          <AppText variant="small" weight="bold" color="success-text" maxFontSizeMultiplier={1.3}>
+            Best {formatScore(bestScore)}
+          </AppText>
+        </View>
+      );
+  }
+}
+
+interface LessonRowProps {
+  lesson: Lesson;
+  progress: LessonProgress;
+}
+
+export function LessonRow({ lesson, progress }: LessonRowProps): ReactElement {
+  const { state, bestScore } = progress;
+  const { tone, titleColor, faceClassName } = STATE_STYLES[state];
+  const scoreLabel = bestScore > 0 ? `, best score ${formatScore(bestScore)}` : '';
+  return (
+    <RaisedPressable
+      accessibilityLabel={`Lesson ${lesson.id}, ${lesson.title}, ${state}${scoreLabel}`}
+      accessibilityHint={state === 'completed' ? 'Replays the lesson' : undefined}
+      disabled={state === 'locked'}
+      onPress={() => router.navigate(`/lesson/${lesson.id}`)}
+      faceClassName={`flex-row items-center gap-3 rounded-card p-3 ${faceClassName}`}
+    >
+      <View className={state === 'locked' ? 'opacity-60' : ''}>
+        <Tile glyph={lesson.tileGlyph} size={58} tone={tone} />
+      </View>
+      <View className="flex-1">
+        <AppText variant="label" weight="heavy" color={titleColor}>
+          {lesson.title}
+        </AppText>
+        <AppText variant="caption" color="muted">
+          {lesson.subtitle}
+        </AppText>
+        {state === 'available' && bestScore > 0 && (
+          <AppText variant="small" weight="bold" color="brand-text">
+            Best so far {formatScore(bestScore)}
+          </AppText>
+        )}
+      </View>
+      <View className="min-w-8 items-center">
+        <LessonStatus {...progress} />
+      </View>
+    </RaisedPressable>
+  );
+}
