@@ -1,4 +1,5 @@
 import zipfile
+from unittest.mock import AsyncMock
 
 import pytest
 from starlette.websockets import WebSocketDisconnect
@@ -90,6 +91,18 @@ def test_unreachable_broker_fails_the_import(create_client):
     upload_export(client, DOCUMENT)
 
     assert "job queue could not be reached" in get_imports(client)[0]["errorMessage"]
+
+
+def test_cancelled_upload_is_a_client_error(operator_client):
+    request = operator_client.build_request("POST", IMPORTS_PATH, files={"file": DOCUMENT})
+    headers = [(name.lower(), value) for name, value in request.headers.raw]
+    scope = {"type": "http", "method": "POST", "path": IMPORTS_PATH, "query_string": b""}
+    receive = AsyncMock(return_value={"type": "http.disconnect"})
+    send = AsyncMock()
+
+    operator_client.portal.call(operator_client.app, scope | {"headers": headers}, receive, send)
+
+    assert send.await_args_list[0].args[0]["status"] == 400
 
 
 def test_socket_sends_the_list_then_its_changes(operator_client, settings):

@@ -93,6 +93,12 @@ def test_error_after_writing_definitions_rolls_them_back(client, import_export, 
     assert get_texts(client, "1") == ["Seeded shop."]
 
 
+def test_missing_upload_fails_with_the_setting_to_check(client, settings, import_id, tmp_path):
+    run_import(settings.model_copy(update={"upload_directory": tmp_path / "other"}), import_id)
+
+    assert "UPLOAD_DIRECTORY" in get_imports(client)[0]["errorMessage"]
+
+
 def test_repeated_upload_gives_the_same_definitions(client, import_export):
     import_export(SHOP_DOCUMENT)
 

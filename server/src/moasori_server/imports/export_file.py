@@ -66,5 +66,9 @@ def open_export(path: Path, *, file_name: str) -> Iterator[list[Document]]:
                 yield list_archive_documents(archive)
         else:
             yield [Document(file_name, path.stat().st_size, lambda: path.open("rb"))]
+    except FileNotFoundError as error:
+        raise InvalidExportError(
+            "The worker could not find the upload in UPLOAD_DIRECTORY. Upload the file again."
+        ) from error
     except ZIP_ERRORS as error:
         raise InvalidExportError(DAMAGED_ZIP_MESSAGE) from error

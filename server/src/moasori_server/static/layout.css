@@ -20,6 +20,7 @@ body {
     system-ui,
     sans-serif;
   overflow-wrap: anywhere;
+  word-break: keep-all;
 }
 h1,
 h2 {
@@ -127,7 +128,8 @@ footer {
 }
 .import-heading {
   display: flex;
+  flex-wrap: wrap;
   align-items: start;
   justify-content: space-between;
-  gap: 12px;
+  gap: 4px 12px;
 }
