@@ -5,6 +5,7 @@ from fastapi import FastAPI
 
 from moasori_server.back_office import create_back_office
 from moasori_server.database import create_read_engine
+from moasori_server.definitions.loader import DefinitionsLoader
 from moasori_server.definitions.router import router as definitions_router
 from moasori_server.errors import add_error_handlers
 from moasori_server.health import router as health_router
@@ -33,6 +34,7 @@ def create_learner_api() -> FastAPI:
 def create_app(settings: Settings) -> FastAPI:
     app = create_learner_api()
     app.state.read_engine = create_read_engine(settings.database_url)
+    app.state.definitions_loader = DefinitionsLoader(app.state.read_engine)
     app.state.back_office = create_back_office(settings)
     app.mount("/operator", app.state.back_office)
     return app

@@ -1,9 +1,19 @@
 import asyncio
-from collections.abc import Mapping
+from collections.abc import Mapping, Sequence
 from datetime import UTC, datetime
 from typing import Any
 
-from sqlalchemy import URL, Engine, Executable, MetaData, NullPool, create_engine, exc, make_url
+from sqlalchemy import (
+    URL,
+    Engine,
+    Executable,
+    MetaData,
+    NullPool,
+    Row,
+    create_engine,
+    exc,
+    make_url,
+)
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlalchemy.orm import DeclarativeBase
 
@@ -56,14 +66,14 @@ def create_read_engine(database_url: str) -> AsyncEngine:
     )
 
 
-async def read_scalar(
-    engine: AsyncEngine, statement: Executable, parameters: Mapping[str, str] | None = None
-) -> Any:
+async def read_rows(
+    engine: AsyncEngine, statement: Executable, parameters: Mapping[str, object] | None = None
+) -> Sequence[Row[Any]]:
     """Run statement, retrying once if MySQL had closed the pooled connection."""
 
-    async def execute_statement() -> Any:
+    async def execute_statement() -> Sequence[Row[Any]]:
         async with engine.connect() as connection:
-            return await connection.scalar(statement, parameters)
+            return (await connection.execute(statement, parameters)).all()
 
     async with asyncio.timeout(READ_TIMEOUT_SECONDS):
         try:

@@ -4,7 +4,7 @@ from fastapi import APIRouter, Request, status
 from pydantic import BaseModel
 from sqlalchemy import select
 
-from moasori_server.database import read_scalar
+from moasori_server.database import read_rows
 from moasori_server.schemas import ErrorResponse
 
 router = APIRouter()
@@ -20,5 +20,5 @@ class Health(BaseModel):
     responses={status.HTTP_503_SERVICE_UNAVAILABLE: {"model": ErrorResponse}},
 )
 async def get_health(request: Request) -> Health:
-    await read_scalar(request.app.state.read_engine, select(1))
+    await read_rows(request.app.state.read_engine, select(1))
     return Health(status="ok")

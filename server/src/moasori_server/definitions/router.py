@@ -3,8 +3,8 @@ from typing import Annotated
 
 from fastapi import APIRouter, HTTPException, Query, Request, Response, status
 
+from moasori_server.definitions.loader import DefinitionsLoader
 from moasori_server.definitions.schemas import WordDefinitions, WordId
-from moasori_server.definitions.service import find_definitions
 from moasori_server.schemas import ErrorResponse
 
 # Five minutes bounds how long a cache serves definitions that an import has replaced.
@@ -31,7 +31,8 @@ def matches_etag(if_none_match: str, etag: str) -> bool:
 async def get_definitions(
     request: Request, word_id: Annotated[WordId, Query(alias="wordId")]
 ) -> Response:
-    word = await find_definitions(request.app.state.read_engine, word_id=word_id)
+    loader: DefinitionsLoader = request.app.state.definitions_loader
+    word = await loader.find_definitions(word_id)
     if word is None:
         raise HTTPException(status.HTTP_404_NOT_FOUND, f"Unknown wordId {word_id}")
 

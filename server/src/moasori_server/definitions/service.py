@@ -1,22 +1,9 @@
 from collections.abc import Mapping
 
 from sqlalchemy import Connection, bindparam, select, update
-from sqlalchemy.ext.asyncio import AsyncEngine
 
-from moasori_server.database import read_scalar
 from moasori_server.definitions.models import Word
-from moasori_server.definitions.schemas import Definition, WordDefinitions
-
-# A Core statement built once: going through the ORM lowers the endpoint's throughput.
-words = Word.__table__
-SELECT_DEFINITIONS = select(words.c.definitions).where(words.c.id == bindparam("word_id"))
-
-
-async def find_definitions(engine: AsyncEngine, *, word_id: str) -> WordDefinitions | None:
-    definitions = await read_scalar(engine, SELECT_DEFINITIONS, {"word_id": word_id})
-    if definitions is None:
-        return None
-    return WordDefinitions(word_id=word_id, definitions=definitions)
+from moasori_server.definitions.schemas import Definition
 
 
 def get_entry_ids_by_word_id(connection: Connection) -> dict[str, int]:
