@@ -1,10 +1,13 @@
 import { NO_ENTITLEMENT } from '@/domain/entitlement/entitlement';
 import { getCard } from '@/domain/progress/progress';
+import type { Settings } from '@/domain/progress/settings';
 import type { Grade } from '@/domain/scheduling/card';
 import { getTodaySummary } from '@/domain/statistics/todaySummary';
 import { reviewTable } from '@/storage/tables';
 import type { AppServices } from '@/stores/AppServices';
 import { createStores, hydrateStores, type AppStores } from '@/stores/createStores';
+
+import { createFakeServices } from './fakes/createFakeServices';
 
 /** Launches the real stores on `services`. Calling it again with the same services is a restart. */
 export async function launchStores(services: AppServices) {
@@ -65,4 +68,15 @@ export function completeSession(stores: AppStores, grade: 'good' | 'easy' = 'goo
   }
   stores.sessionStore.getState().closeSession();
   return wordIds;
+}
+
+/** Launches the stores of a paying learner on fresh fake services. */
+export async function launchPaidLearner(settings: Partial<Settings> = {}) {
+  const services = createFakeServices();
+  const stores = await launchStores(services);
+  await grantLifetime(stores);
+  stores.progressStore.getState().updateSettings(settings);
+  await waitForWrites(stores);
+  const { clock, storage } = services;
+  return { services, stores, clock, storage, sessionActions: stores.sessionStore.getState() };
 }

@@ -1,6 +1,5 @@
 import {
   DAY_MS,
-  getStudyDay,
   MINUTE_MS,
   type Moment,
   type StudyDay,
@@ -54,14 +53,10 @@ export function formatDueTime(due: number, now: Moment, locale: string): string 
   if (due <= now.timestamp) {
     return 'now';
   }
-  const time = formatTimestamp(due, now.timeZone, 'time', locale);
-  const dueDay = getStudyDay(due, now.timeZone);
-  if (dueDay <= now.studyDay) {
-    return `today at ${time}`;
-  }
-  const nextCalendarDay = Math.floor((now.timestamp + now.timeZone(now.timestamp)) / DAY_MS) + 1;
-  if (dueDay <= nextCalendarDay) {
-    return `${dueDay === nextCalendarDay ? 'tomorrow' : 'today'} at ${time}`;
-  }
-  return `on ${formatStudyDay(dueDay, 'date', locale)}`;
+  const getCalendarDay = (timestamp: number): number =>
+    Math.floor((timestamp + now.timeZone(timestamp)) / DAY_MS);
+  const dayName = ['today', 'tomorrow'][getCalendarDay(due) - getCalendarDay(now.timestamp)];
+  return dayName
+    ? `${dayName} at ${formatTimestamp(due, now.timeZone, 'time', locale)}`
+    : `on ${formatTimestamp(due, now.timeZone, 'date', locale)}`;
 }
