@@ -1,18 +1,36 @@
 import '@expo/metro-runtime';
 
 import { registerRootComponent } from 'expo';
+import { Suspense, use, type ReactElement } from 'react';
+import { Platform } from 'react-native';
 
 import { AppRoot } from '@/AppRoot';
 import { createDeviceServices } from '@/createDeviceServices';
-import { unavailableBilling } from '@/services/billing';
 import { createHttpDefinitionsClient } from '@/services/definitionsClient';
-import type { AppServices } from '@/stores/AppServices';
 
-const services: AppServices = {
+import { browserFiles, browserReminders } from './browserServices';
+import { createDevEnvironment } from './createDevEnvironment';
+import { getApiUrl } from './getApiUrl';
+import { DeveloperPanel } from './panel/DeveloperPanel';
+
+const environmentPromise = createDevEnvironment({
   ...createDeviceServices(),
-  billing: unavailableBilling,
+  ...(Platform.OS === 'web' && { files: browserFiles, reminders: browserReminders }),
   crashReporter: { reportError: (error) => console.warn(error) },
-  definitions: createHttpDefinitionsClient('http://localhost:8000'),
-};
+  definitions: createHttpDefinitionsClient(getApiUrl()),
+});
 
-registerRootComponent(() => <AppRoot services={services} />);
+function DevApp(): ReactElement {
+  const environment = use(environmentPromise);
+  return (
+    <AppRoot services={environment.services}>
+      <DeveloperPanel {...environment} />
+    </AppRoot>
+  );
+}
+
+registerRootComponent(() => (
+  <Suspense>
+    <DevApp />
+  </Suspense>
+));

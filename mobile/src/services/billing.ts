@@ -1,4 +1,7 @@
-import type { Product } from '@/domain/entitlement/entitlement';
+import type { Product, Purchase } from '@/domain/entitlement/entitlement';
+
+/** A store that has not answered after this long is treated as unavailable. */
+export const STORE_TIMEOUT_MS = 8000;
 
 export interface ProductOffer {
   product: Product;
@@ -6,16 +9,12 @@ export interface ProductOffer {
   price: string;
 }
 
-export interface Purchase {
-  product: Product;
-  /** Epoch milliseconds. Absent for lifetime. */
-  expiresAt?: number;
-  purchaseToken: string;
-}
-
 export class PurchaseCancelledError extends Error {}
 
-/** Each method rejects when the store is unreachable or refuses. */
+/**
+ * Each method rejects when the store is unreachable or refuses. An implementation must pass
+ * `describeBillingContract` in test/billingContract.ts.
+ */
 export interface Billing {
   getProducts(): Promise<ProductOffer[]>;
   /** Rejects with `PurchaseCancelledError` when the learner closes the store's sheet. */

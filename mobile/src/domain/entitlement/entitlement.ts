@@ -5,6 +5,13 @@ export type Product = (typeof PRODUCTS)[number];
 
 export const GRACE_PERIOD_MS = 3 * DAY_MS;
 
+export interface Purchase {
+  product: Product;
+  /** Epoch milliseconds. Absent for lifetime. */
+  expiresAt?: number;
+  purchaseToken: string;
+}
+
 /** The store's last answer. Times are epoch milliseconds. */
 export interface Entitlement {
   product: Product | 'none';
@@ -21,6 +28,19 @@ export const NO_ENTITLEMENT: Entitlement = {
   purchaseToken: '',
   lastVerified: 0,
 };
+
+/** A 'none' answer keeps the previous product and expiry, which tell "expired" from "free". */
+export function applyStoreAnswer(
+  previous: Entitlement,
+  answer: Purchase | 'none',
+  timestamp: number,
+): Entitlement {
+  if (answer === 'none') {
+    return { ...previous, active: false, purchaseToken: '', lastVerified: timestamp };
+  }
+  const { product, expiresAt = null, purchaseToken } = answer;
+  return { product, active: true, expiresAt, purchaseToken, lastVerified: timestamp };
+}
 
 export type EntitlementStatus = 'free' | 'active' | 'grace' | 'expired' | 'lifetime';
 

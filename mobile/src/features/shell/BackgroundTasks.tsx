@@ -7,5 +7,6 @@ import { useForegroundEffect } from './useForegroundEffect';
 export function BackgroundTasks(): null {
   useClockTicks();
   useForegroundEffect(useStores().audioStore.getState().detectVoice);
+  useForegroundEffect(useStores().entitlementStore.getState().refreshEntitlement);
   return null;
 }

@@ -1,0 +1,30 @@
+import type { Files } from '@/services/files';
+import type { Reminders } from '@/services/reminders';
+
+export const browserFiles: Files = {
+  async shareJsonFile(fileName, text) {
+    const link = document.createElement('a');
+    link.href = URL.createObjectURL(new Blob([text], { type: 'application/json' }));
+    link.download = fileName;
+    link.click();
+    URL.revokeObjectURL(link.href);
+  },
+  pickFile: () =>
+    new Promise((resolve) => {
+      const input = document.createElement('input');
+      input.type = 'file';
+      input.oncancel = () => resolve(undefined);
+      input.onchange = () => {
+        const file = input.files?.[0];
+        resolve(file && { name: file.name, sizeBytes: file.size, readText: () => file.text() });
+      };
+      input.click();
+    }),
+};
+
+/** A page cannot schedule a notification, so the schedule is written to the console. */
+export const browserReminders: Reminders = {
+  hasPermission: async () => true,
+  requestPermission: async () => true,
+  replaceReminders: async (reminders) => console.info('Scheduled reminders:', reminders),
+};

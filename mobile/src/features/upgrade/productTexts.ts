@@ -1,0 +1,22 @@
+import type { Product } from '@/domain/entitlement/entitlement';
+
+interface ProductText {
+  name: string;
+  /** Follows the price. */
+  period: string;
+  terms: string;
+}
+
+export const PRODUCT_TEXTS: Record<Product, ProductText> = {
+  monthly: {
+    name: 'Monthly',
+    period: 'per month',
+    terms: 'Renews every month until you cancel in your store account.',
+  },
+  yearly: {
+    name: 'Yearly',
+    period: 'per year',
+    terms: 'Renews every year until you cancel in your store account.',
+  },
+  lifetime: { name: 'Lifetime', period: 'once', terms: 'One payment. Nothing renews.' },
+};
