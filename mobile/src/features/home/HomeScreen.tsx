@@ -6,6 +6,7 @@ import { Badge } from '@/components/Badge';
 import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
 import { countCompletedLessons } from '@/domain/course/lessonProgress';
+import { getDailyTotals, hasActivity } from '@/domain/progress/dailyTotals';
 import { isCoursePending } from '@/domain/progress/progress';
 import { getTodaySummary } from '@/domain/statistics/todaySummary';
 import { useServices } from '@/stores/AppContext';
@@ -16,6 +17,7 @@ import { CourseCard } from './CourseCard';
 import { LevelCard } from './LevelCard';
 import { StreakButton } from './StreakButton';
 import { TodayCard } from './TodayCard';
+import { WeekStrip } from './WeekStrip';
 
 export function HomeScreen(): ReactElement {
   const { locale } = useServices();
@@ -36,7 +38,12 @@ export function HomeScreen(): ReactElement {
       isTab
       header={
         <View className="flex-row items-center gap-3 py-2 pl-5 pr-2">
-          <StreakButton dayCount={summary.streakDayCount} />
+          <StreakButton
+            dayCount={summary.streakDayCount}
+            isTodayStudied={hasActivity(getDailyTotals(progress.dailyTotals, now.studyDay))}
+            history={progress.dailyTotals}
+            now={now}
+          />
           <Badge label={`TOPIK ${summary.currentLevel}`} />
           <View className="grow" />
           <IconButton
@@ -51,6 +58,7 @@ export function HomeScreen(): ReactElement {
       <TodayCard summary={summary} nextReviewText={nextReviewText} />
       {!isCourseFirst && courseCard}
       <LevelCard summary={summary} startLevel={progress.settings.startLevel} />
+      <WeekStrip history={progress.dailyTotals} today={now.studyDay} />
     </Screen>
   );
 }

@@ -1,17 +1,40 @@
-import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { Pressable } from 'react-native';
 
-import { TextButton } from '@/components/TextButton';
+import { AppText } from '@/components/AppText';
+import { Icon } from '@/components/Icon';
 
 import { formatCount } from '../formatting/formatText';
+import { DAY_STYLES } from '../progress/dayStyles';
+import { StreakSheet, type StreakProps } from './StreakSheet';
 
-export function StreakButton({ dayCount }: { dayCount: number }): ReactElement {
+export function StreakButton(streak: StreakProps): ReactElement {
+  const [isSheetVisible, setSheetVisible] = useState(false);
+  const { dayCount, isTodayStudied } = streak;
+  const label = formatCount(dayCount, 'day');
+  const { description } = DAY_STYLES[isTodayStudied ? 'studied' : 'pending'];
   return (
-    <TextButton
-      icon="fire"
-      color="warning-text"
-      label={formatCount(dayCount, 'day')}
-      onPress={() => router.navigate('/progress')}
-    />
+    <>
+      <Pressable
+        role="button"
+        accessibilityLabel={`Streak: ${label}, ${description} today`}
+        onPress={() => setSheetVisible(true)}
+        className="min-h-target flex-row items-center gap-2 active:opacity-60"
+      >
+        <Icon name="fire" size={21} color={isTodayStudied ? 'warning' : 'muted'} />
+        <AppText
+          weight="heavy"
+          color={isTodayStudied ? 'warning-text' : 'muted'}
+          maxFontSizeMultiplier={1.5}
+        >
+          {label}
+        </AppText>
+      </Pressable>
+      <StreakSheet
+        {...streak}
+        isVisible={isSheetVisible}
+        onDismiss={() => setSheetVisible(false)}
+      />
+    </>
   );
 }

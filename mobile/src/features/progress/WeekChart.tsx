@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import type { DayValue } from '@/domain/statistics/summarizeCards';
+import type { StudyDay } from '@/domain/time/studyDay';
+import { useServices } from '@/stores/AppContext';
+import { TONES, type Tone } from '@/theme/tones';
+
+import { formatCount } from '../formatting/formatText';
+import { formatDayName } from './formatDayName';
+
+const MIN_BAR_HEIGHT = 6;
+const MAX_BAR_HEIGHT = 84;
+/** A small maximum does not fill the chart. */
+const MIN_AXIS_MAXIMUM = 10;
+/** Seven columns leave little room for larger text. */
+const MAX_FONT_SCALE = 1.2;
+
+interface WeekChartProps {
+  days: readonly DayValue[];
+  today: StudyDay;
+  /** The singular noun of the values, for screen readers. */
+  unit: string;
+  tone: Tone;
+}
+
+/** One labelled bar for each day. */
+export function WeekChart({ days, today, unit, tone }: WeekChartProps): ReactElement {
+  const { locale } = useServices();
+  const axisMaximum = Math.max(MIN_AXIS_MAXIMUM, ...days.map((day) => day.value));
+  return (
+    <View className="-mx-1 flex-row items-end">
+      {days.map(({ studyDay, value }) => {
+        const isToday = studyDay === today;
+        const height = MIN_BAR_HEIGHT + ((MAX_BAR_HEIGHT - MIN_BAR_HEIGHT) * value) / axisMaximum;
+        return (
+          <View
+            key={studyDay}
+            accessible
+            role="img"
+            accessibilityLabel={`${formatDayName(studyDay, today, 'weekday', locale)}: ${formatCount(value, unit)}`}
+            className="flex-1 items-center gap-1"
+          >
+            <AppText
+              size={13}
+              weight="heavy"
+              color={value > 0 ? 'ink' : 'muted'}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+            >
+              {value}
+            </AppText>
+            <View
+              className={`w-2/3 max-w-10 rounded-lg ${TONES[value > 0 ? tone : 'neutral'].fillClassName}`}
+              style={{ height }}
+            />
+            <AppText
+              variant="small"
+              weight={isToday ? 'heavy' : 'medium'}
+              color={isToday ? TONES[tone].textColor : 'muted'}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+            >
+              {formatDayName(studyDay, today, 'weekdayShort', locale)}
+            </AppText>
+          </View>
+        );
+      })}
+    </View>
+  );
+}
