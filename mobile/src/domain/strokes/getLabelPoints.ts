@@ -1,10 +1,16 @@
-import { getDistance, getPointAtFraction, getStrokeAngle, resampleStroke } from './stroke';
+import {
+  getDistance,
+  getPointAtFraction,
+  getStrokeAngle,
+  offsetPoint,
+  resampleStroke,
+} from './stroke';
 import type { Point, Stroke } from './stroke';
 
 /** The distance from the start of a stroke to the centre of its label, in units of the square. */
-const LABEL_DISTANCE = 0.09;
+const LABEL_DISTANCE = 0.085;
 /** Any larger distance from the strokes and the other labels is equally good. */
-const SUFFICIENT_CLEARANCE = 0.085;
+const SUFFICIENT_CLEARANCE = 0.08;
 const SAMPLE_COUNT = 32;
 /** In degrees from the direction opposite to the stroke, by preference. */
 const CANDIDATE_ANGLES = [0, -45, 45, -90, 90, -135, 135];
@@ -13,11 +19,7 @@ function findLabelPoint(stroke: Stroke, obstacles: readonly Point[]): Point {
   const start = getPointAtFraction(stroke, 0);
   const backwardAngle = getStrokeAngle(stroke, 0) + 180;
   const candidates = CANDIDATE_ANGLES.map((angle) => {
-    const radians = ((backwardAngle + angle) * Math.PI) / 180;
-    const point = {
-      x: start.x + LABEL_DISTANCE * Math.cos(radians),
-      y: start.y + LABEL_DISTANCE * Math.sin(radians),
-    };
+    const point = offsetPoint(start, backwardAngle + angle, LABEL_DISTANCE);
     const distances = obstacles.map((obstacle) => getDistance(obstacle, point));
     return { point, clearance: Math.min(SUFFICIENT_CLEARANCE, ...distances) };
   });

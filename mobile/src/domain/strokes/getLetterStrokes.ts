@@ -78,9 +78,11 @@ function createScale(values: number[], [start, end]: Range): (value: number) => 
   return (value) => (start + (extent === 0 ? 0 : ((value - min) / extent) * (end - start))) / 100;
 }
 
-/** Moves the branch of ㅓ or ㅔ below the bar of ㅜ, where ㅝ and ㅞ have it. */
-function lowerBranch(stroke: Stroke): Stroke {
-  return stroke.map(({ x }) => ({ x, y: LOWERED_BRANCH_Y }));
+/** Moves the branch of ㅓ or ㅔ to `y`, below the bar of ㅜ, if `letter` is ㅝ or ㅞ. */
+export function lowerBranch(letter: string, strokes: readonly Stroke[], y: number): Stroke[] {
+  return strokes.map((stroke, index) =>
+    index === LOWERED_BRANCH_INDICES[letter] ? stroke.map(({ x }) => ({ x, y })) : stroke,
+  );
 }
 
 function getComponentStrokes([letter, xRange, yRange]: Component): Stroke[] {
@@ -101,6 +103,5 @@ function getComponentStrokes([letter, xRange, yRange]: Component): Stroke[] {
 export function getLetterStrokes(letter: string): readonly Stroke[] {
   const strokes = BASIC_STROKES[letter] ?? COMPONENTS[letter]?.flatMap(getComponentStrokes);
   if (!strokes) throw new RangeError(`letter must be one of the 40 letters, got "${letter}"`);
-  const loweredIndex = LOWERED_BRANCH_INDICES[letter];
-  return strokes.map((stroke, index) => (index === loweredIndex ? lowerBranch(stroke) : stroke));
+  return lowerBranch(letter, strokes, LOWERED_BRANCH_Y);
 }

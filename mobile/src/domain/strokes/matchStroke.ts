@@ -1,4 +1,4 @@
-import { getDistance, resampleStroke, type Point, type Stroke } from './stroke';
+import { getDistance, isClosedStroke, resampleStroke, type Point, type Stroke } from './stroke';
 
 /**
  * `reversed` is the expected stroke drawn backwards, `wrongOrder` is another stroke of the letter,
@@ -24,7 +24,6 @@ const MAX_SIZE_RATIO = 1.8;
 const SHAPE_TOLERANCE = 0.33;
 /** In units of the square: a finger is no more precise on a short stroke than on a long one. */
 const FINGER_TOLERANCE = 0.022;
-const MAX_CLOSED_STROKE_GAP = 0.001;
 
 function getMean(values: number[]): number {
   return values.reduce((sum, value) => sum + value, 0) / values.length;
@@ -58,9 +57,7 @@ function getFeatures(stroke: Stroke): StrokeFeatures {
 
 /** Returns `shape`, or for a closed shape one variant for each start point. */
 function getShapeVariants(shape: Stroke): Stroke[] {
-  const [first] = shape;
-  const last = shape.at(-1);
-  if (!first || !last || getDistance(first, last) > MAX_CLOSED_STROKE_GAP) return [shape];
+  if (!isClosedStroke(shape)) return [shape];
   return shape.map((_, index) => [...shape.slice(index, -1), ...shape.slice(0, index + 1)]);
 }
 

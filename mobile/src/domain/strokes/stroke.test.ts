@@ -1,4 +1,4 @@
-import { getPointAtFraction, getStrokeLength, resampleStroke } from './stroke';
+import { getPointAtFraction, getStrokeAngle, getStrokeLength, resampleStroke } from './stroke';
 
 const CORNER = [
   { x: 0, y: 0 },
@@ -7,6 +7,10 @@ const CORNER = [
 ];
 
 describe('stroke geometry', () => {
+  it('measures the direction at both ends, clockwise from the x axis', () => {
+    expect([getStrokeAngle(CORNER, 0), getStrokeAngle(CORNER, 1)]).toEqual([0, 90]);
+  });
+
   it('sums the segment lengths', () => {
     expect(getStrokeLength(CORNER)).toBe(2);
   });

@@ -1,3 +1,5 @@
+import type { Frame } from '../course/getBlockLayout';
+
 /** A position in the unit square: the origin is at the top left and y grows downward. */
 export interface Point {
   x: number;
@@ -8,6 +10,7 @@ export interface Point {
 export type Stroke = readonly Point[];
 
 const TANGENT_FRACTION = 0.01;
+const MAX_CLOSED_STROKE_GAP = 0.001;
 
 export function getDistance(first: Point, second: Point): number {
   return ((first.x - second.x) ** 2 + (first.y - second.y) ** 2) ** 0.5;
@@ -15,6 +18,12 @@ export function getDistance(first: Point, second: Point): number {
 
 export function interpolatePoint(start: Point, end: Point, fraction: number): Point {
   return { x: start.x + (end.x - start.x) * fraction, y: start.y + (end.y - start.y) * fraction };
+}
+
+/** `angle` is in degrees clockwise from the x axis. */
+export function offsetPoint({ x, y }: Point, angle: number, distance: number): Point {
+  const radians = (angle * Math.PI) / 180;
+  return { x: x + distance * Math.cos(radians), y: y + distance * Math.sin(radians) };
 }
 
 export function getStrokeLength(stroke: Stroke): number {
@@ -53,4 +62,19 @@ export function getStrokeAngle(stroke: Stroke, fraction: number): number {
   const start = getPointAtFraction(stroke, Math.max(0, fraction - TANGENT_FRACTION));
   const end = getPointAtFraction(stroke, fraction + TANGENT_FRACTION);
   return (Math.atan2(end.y - start.y, end.x - start.x) * 180) / Math.PI;
+}
+
+export function isClosedStroke(stroke: Stroke): boolean {
+  const [first] = stroke;
+  const last = stroke.at(-1);
+  return !!first && !!last && getDistance(first, last) <= MAX_CLOSED_STROKE_GAP;
+}
+
+/** Returns the smallest rectangle that contains every point of `strokes`. */
+export function getBounds(strokes: readonly Stroke[]): Frame {
+  const xValues = strokes.flat().map(({ x }) => x);
+  const yValues = strokes.flat().map(({ y }) => y);
+  const x = Math.min(...xValues);
+  const y = Math.min(...yValues);
+  return { x, y, width: Math.max(...xValues) - x, height: Math.max(...yValues) - y };
 }

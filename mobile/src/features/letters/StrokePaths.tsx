@@ -13,6 +13,8 @@ interface StrokePathsProps {
   strokes: readonly Stroke[];
   color: ColorName;
   isOutline?: boolean;
+  /** In canvas units. */
+  penWidth?: number;
 }
 
 /** One path for all strokes, so that a translucent outline is no darker where they cross. */
@@ -20,6 +22,7 @@ export function StrokePaths({
   strokes,
   color,
   isOutline = false,
+  penWidth = PEN_PROPS.strokeWidth,
 }: StrokePathsProps): ReactElement | null {
   const colors = useColors();
   if (strokes.length === 0) {
@@ -30,6 +33,7 @@ export function StrokePaths({
       {...PEN_PROPS}
       d={strokes.map(formatStrokePath).join('')}
       stroke={colors[color]}
+      strokeWidth={penWidth}
       strokeOpacity={isOutline ? OUTLINE_OPACITY : 1}
     />
   );

@@ -1,10 +1,43 @@
 import type { ReactElement } from 'react';
+import { Pressable } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { Icon } from '@/components/Icon';
 import { Notice } from '@/components/Notice';
 import { describeSoundChange } from '@/domain/pronunciation/describeSoundChange';
 import { explainPronunciation } from '@/domain/pronunciation/explainPronunciation';
+import type { SoundChange } from '@/domain/pronunciation/soundChange';
+import { SOUND_GUIDE } from '@/domain/pronunciation/soundGuide';
 import type { Word } from '@/domain/words/word';
+
+import { openGuidePage } from '../guide/openGuidePage';
+
+interface ChangeSentenceProps {
+  change: SoundChange;
+}
+
+/** Leads to the guide page of the rule. An irregular change has none and is plain text. */
+function ChangeSentence({ change }: ChangeSentenceProps): ReactElement {
+  const { ruleId } = change;
+  const sentence = describeSoundChange(change);
+  if (ruleId === null) {
+    return <AppText variant="caption">{sentence}</AppText>;
+  }
+  return (
+    <Pressable
+      role="link"
+      accessibilityLabel={sentence}
+      accessibilityHint={`Opens “${SOUND_GUIDE[ruleId].title}” in the sound guide`}
+      onPress={() => openGuidePage(ruleId)}
+      className="-my-0.5 min-h-target flex-row items-center gap-2 active:opacity-60"
+    >
+      <AppText variant="caption" className="flex-1">
+        {sentence}
+      </AppText>
+      <Icon name="chevron-right" size={13} color="brand-text" />
+    </Pressable>
+  );
+}
 
 interface SoundExplanationProps {
   word: Word;
@@ -20,9 +53,7 @@ export function SoundExplanation({ word }: SoundExplanationProps): ReactElement 
       {changes.length > 0 && (
         <Notice icon="lightbulb" title="Why it sounds this way">
           {changes.map((change, index) => (
-            <AppText key={index} variant="caption">
-              {describeSoundChange(change)}
-            </AppText>
+            <ChangeSentence key={index} change={change} />
           ))}
         </Notice>
       )}

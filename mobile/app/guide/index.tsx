@@ -1,0 +1,1 @@
+export { GuideIndexScreen as default } from '@/features/guide/GuideIndexScreen';

@@ -1,0 +1,1 @@
+export { LetterChartScreen as default } from '@/features/letters/LetterChartScreen';

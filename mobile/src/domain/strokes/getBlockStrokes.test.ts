@@ -1,0 +1,28 @@
+import fc from 'fast-check';
+
+import { getBlockStrokes } from './getBlockStrokes';
+import { getBounds } from './stroke';
+
+const anyBlock = fc.integer({ min: 0xac00, max: 0xd7a3 }).map((code) => String.fromCharCode(code));
+
+describe('getBlockStrokes', () => {
+  it('returns the strokes of each role, with both consonants of a cluster', () => {
+    const strokeCounts = getBlockStrokes('뷁').map(({ role, strokes }) => [role, strokes.length]);
+    expect(Object.fromEntries(strokeCounts)).toEqual({ initial: 4, vowel: 5, final: 4 });
+  });
+
+  it('draws the branch of ㅝ below the bar of ㅜ', () => {
+    const [bar, , branch] = getBlockStrokes('뭐')[1]!.strokes;
+    expect(branch![0]!.y).toBeGreaterThan(bar![0]!.y);
+  });
+
+  it('keeps any block inside the unit square, with a margin for the pen', () => {
+    fc.assert(
+      fc.property(anyBlock, (block) => {
+        const bounds = getBounds(getBlockStrokes(block).flatMap(({ strokes }) => strokes));
+        expect(Math.min(bounds.x, bounds.y)).toBeGreaterThan(0.03);
+        expect(Math.max(bounds.x + bounds.width, bounds.y + bounds.height)).toBeLessThan(0.97);
+      }),
+    );
+  });
+});

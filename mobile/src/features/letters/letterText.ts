@@ -1,0 +1,14 @@
+import type { Letter, LetterGroup } from '@/domain/course/letter';
+
+/** In the order of the chart. */
+export const LETTER_GROUP_TITLES: Record<LetterGroup, string> = {
+  basicVowel: 'Basic vowels',
+  basicConsonant: 'Basic consonants',
+  compoundVowel: 'Compound vowels',
+  tenseConsonant: 'Tense consonants',
+};
+
+/** "g / k" is "g or k", which a screen reader says correctly. */
+export function describeLetterSound({ sound }: Letter): string {
+  return sound.replace('/', 'or');
+}
