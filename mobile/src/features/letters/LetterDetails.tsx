@@ -34,9 +34,7 @@ export function LetterDetails({ letter }: LetterDetailsProps): ReactElement {
               {letter.sound}
             </AppText>
             <AppText variant="caption" color="muted">
-              {name === syllable
-                ? `Named ${name}, after its sound`
-                : `Named ${name} (${nameRomanization})`}
+              Named {name} ({nameRomanization})
             </AppText>
           </View>
           <View className="items-center">

@@ -29,7 +29,7 @@ function ChangeSentence({ change }: ChangeSentenceProps): ReactElement {
       accessibilityLabel={sentence}
       accessibilityHint={`Opens “${SOUND_GUIDE[ruleId].title}” in the sound guide`}
       onPress={() => openGuidePage(ruleId)}
-      className="-my-0.5 min-h-target flex-row items-center gap-2 active:opacity-60"
+      className="-my-0.5 min-h-target flex-row items-center gap-2 py-1 active:opacity-60"
     >
       <AppText variant="caption" className="flex-1">
         {sentence}
