@@ -37,7 +37,11 @@ function RowContent({
           <AppText weight="bold" color={tone === 'danger' ? 'danger-text' : 'ink'}>
             {title}
           </AppText>
-          {value !== undefined && <AppText color="muted">{value}</AppText>}
+          {value !== undefined && (
+            <AppText weight="bold" color="brand-text">
+              {value}
+            </AppText>
+          )}
         </View>
         {subtitle !== undefined && (
           <AppText variant="caption" color="muted">

@@ -52,17 +52,12 @@ export function ExportRow(): ReactElement {
 
   return (
     <>
-      <Row
-        icon={ICON}
-        title={TITLE}
-        subtitle="Keep a backup, or move to a new phone."
-        onPress={openDialog}
-      />
+      <Row icon={ICON} title={TITLE} subtitle="For a backup or a new phone." onPress={openDialog} />
       <Dialog
         isVisible={isOpen}
         icon={ICON}
         title={TITLE}
-        message="One file holds your words, reviews, lessons and settings. Keep it somewhere other than this phone. Your plan isn’t in it: use Restore for that."
+        message="One file holds your words, reviews, lessons and settings. Keep it somewhere other than this phone. A paid plan is restored from the store instead."
         onDismiss={dismissDialog}
       >
         {state.step === 'failed' && (

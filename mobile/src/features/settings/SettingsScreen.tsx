@@ -65,7 +65,7 @@ export function SettingsScreen(): ReactElement {
         <SwitchRow
           icon="volume-high"
           title="Autoplay audio"
-          subtitle="Hear letters and words without tapping."
+          subtitle="Plays without a tap."
           isOn={settings.autoplay}
           onChange={(autoplay) => updateSettings({ autoplay })}
         />

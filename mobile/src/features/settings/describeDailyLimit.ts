@@ -14,7 +14,8 @@ export function describeDailyLimit(newPerDay: number, paceMs: number): DailyLimi
   if (newPerDay === 0) {
     return {
       title: 'Reviews only',
-      detail: 'No new words are added, so your sessions get shorter over time.',
+      detail:
+        'No new words are added. The words you have started keep coming back, so your sessions get shorter over time.',
     };
   }
   const cost = estimateDailyLimitCost(newPerDay, paceMs);
