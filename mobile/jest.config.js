@@ -31,6 +31,8 @@ module.exports = {
         '\\.tsx?$': ['babel-jest', { configFile: false, presets: ['babel-preset-expo'] }],
       },
       setupFilesAfterEnv: ['<rootDir>/test/setupProperties.ts'],
+      // Global lookups are slow in Jest's sandbox, and simulated learners make millions of them.
+      sandboxInjectedGlobals: ['Array', 'Math', 'Number', 'Object', 'String'],
     },
     createPlatformProject('ios'),
     createPlatformProject('android'),
