@@ -1,6 +1,6 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import { Fragment, type PropsWithChildren, type ReactElement } from 'react';
 import { View, type ViewStyle } from 'react-native';
-import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, withSpring, ZoomIn } from 'react-native-reanimated';
 
 import { DURATIONS_MS, MIN_TARGET_SIZE } from '@/theme/tokens';
 import type { Tone } from '@/theme/tones';
@@ -26,6 +26,8 @@ export interface BoardTile {
   tone: Tone;
   /** The slot that holds the tile. Undefined while it is in the bank. */
   frame: BoardFrame | undefined;
+  /** The rest of a tile that spans two slots, such as a wrapped vowel. */
+  secondPart?: { glyph: string; frame: BoardFrame };
 }
 
 interface TileBoardProps extends PropsWithChildren {
@@ -96,18 +98,29 @@ export function TileBoard({
       {bankFrames.map((frame, index) => (
         <View key={`bank-${index}`} className="absolute rounded-tile bg-border" style={frame} />
       ))}
-      {tiles.map(({ frame: slotFrame, ...tile }, index) => {
-        const frame = slotFrame ?? (bankFrames[index] as BoardFrame);
+      {tiles.map(({ glyph, frame, secondPart, ...tile }, index) => {
+        const renderPart = (partGlyph: string, partFrame: BoardFrame): ReactElement => (
+          <Tile
+            {...tile}
+            glyph={partGlyph}
+            size={partFrame.height}
+            width={partFrame.width}
+            isDisabled={isDisabled}
+            onPress={() => onTilePress(index)}
+          />
+        );
+        const firstFrame = frame ?? (bankFrames[index] as BoardFrame);
         return (
-          <MovingTile key={index} frame={frame}>
-            <Tile
-              {...tile}
-              size={frame.height}
-              width={frame.width}
-              isDisabled={isDisabled}
-              onPress={() => onTilePress(index)}
-            />
-          </MovingTile>
+          <Fragment key={index}>
+            <MovingTile frame={firstFrame}>{renderPart(glyph, firstFrame)}</MovingTile>
+            {secondPart && (
+              <MovingTile frame={secondPart.frame}>
+                <Animated.View aria-hidden entering={ZoomIn.duration(DURATIONS_MS.normal)}>
+                  {renderPart(secondPart.glyph, secondPart.frame)}
+                </Animated.View>
+              </MovingTile>
+            )}
+          </Fragment>
         );
       })}
       {children}

@@ -3,7 +3,7 @@ import { shuffleItems, type RandomSource } from '../random';
 import { getBlockLayout, type SlotRole } from './getBlockLayout';
 import type { AssembleStep } from './lesson';
 
-export interface LetterTile {
+interface LetterTile {
   /** Unique within an assembly, where a letter can occur twice (몸). */
   id: number;
   letter: string;

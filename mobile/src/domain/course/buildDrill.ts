@@ -5,7 +5,7 @@ import { getTestedLetters } from './missedLetters';
 
 export type LetterMissCounts = Readonly<Record<string, number>>;
 
-export interface DrillInput {
+interface DrillInput {
   missCounts: LetterMissCounts;
   /** The whole course, in order. */
   lessons: readonly Lesson[];

@@ -2,7 +2,7 @@ import { decomposeSyllable } from '../hangul/syllable';
 import { WRAPPING_VOWEL_COMPONENTS } from './wrappingVowels';
 
 export type SlotRole = 'initial' | 'vowel' | 'final';
-export type BlockShape = 'sideBySide' | 'stacked' | 'wrapped';
+type BlockShape = 'sideBySide' | 'stacked' | 'wrapped';
 
 /** A rectangle in the unit square, with the origin at the top left. */
 export interface Frame {
@@ -18,7 +18,7 @@ export interface BlockSlot {
   frames: Frame[];
 }
 
-export interface BlockLayout {
+interface BlockLayout {
   shape: BlockShape;
   /** In writing order. The frames cover the unit square without gaps. */
   slots: BlockSlot[];

@@ -1,9 +1,9 @@
 export const LESSON_COUNT = 6;
 
-export type LessonState = 'locked' | 'available' | 'completed';
+type LessonState = 'locked' | 'available' | 'completed';
 
 /** The stored part of a lesson's progress. Its state follows from `completedAt`. */
-export interface LessonResult {
+interface LessonResult {
   lessonId: number;
   /** From 0 to 1. */
   bestScore: number;

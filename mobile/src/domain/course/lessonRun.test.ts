@@ -48,6 +48,7 @@ describe('lesson run', () => {
 
   it('reports the letters of a wrong answer', () => {
     expect(answerStep(initialRun, '나').answerResult).toEqual({
+      answer: '나',
       isCorrect: false,
       missedLetters: ['ㄱ'],
     });

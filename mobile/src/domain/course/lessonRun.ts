@@ -2,6 +2,8 @@ import { isGradedStep, type GradedStep, type Lesson, type LessonStep } from './l
 import { getMissedLetters } from './missedLetters';
 
 export interface AnswerResult {
+  /** The selected option or the assembled block. */
+  answer: string;
   isCorrect: boolean;
   /** Empty for a correct answer. */
   missedLetters: string[];
@@ -59,13 +61,13 @@ export function answerStep(run: LessonRun, answer: string): LessonRun {
   if (answer === step.glyph) {
     return {
       ...run,
-      answerResult: { isCorrect: true, missedLetters: [] },
+      answerResult: { answer, isCorrect: true, missedLetters: [] },
       correctCount: run.correctCount + 1,
     };
   }
   return {
     ...run,
-    answerResult: { isCorrect: false, missedLetters: getMissedLetters(step.glyph, answer) },
+    answerResult: { answer, isCorrect: false, missedLetters: getMissedLetters(step.glyph, answer) },
     missedSteps: [...run.missedSteps, step],
   };
 }

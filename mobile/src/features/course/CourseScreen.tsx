@@ -6,6 +6,8 @@ import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { Panel } from '@/components/Panel';
+import { Row } from '@/components/Row';
+import { RowGroup } from '@/components/RowGroup';
 import { Screen } from '@/components/Screen';
 import { TitleHeader } from '@/components/TitleHeader';
 import { getLessons } from '@/content/lessons';
@@ -18,7 +20,6 @@ import {
 import { useProgress } from '@/stores/useProgress';
 
 import { getSessionHref } from '../session/sessionRoutes';
-import { CourseLink } from './CourseLink';
 import { LessonRow } from './LessonRow';
 
 function LetterChartButton(): ReactElement {
@@ -55,16 +56,18 @@ export function CourseScreen(): ReactElement {
   const lessons = getLessons();
   const drillSteps = findDrillIntroSteps(course.letterMissCounts, lessons);
   return (
-    <Screen isTab header={<TitleHeader title="The alphabet" action={<LetterChartButton />} />}>
+    <Screen isTab header={<TitleHeader title="Alphabet" action={<LetterChartButton />} />}>
       {countCompletedLessons(course) === LESSON_COUNT && <CourseCompleteCard />}
       {drillSteps.length > 0 && (
-        <CourseLink
-          href="/drill"
-          icon="bullseye"
-          tone="warning"
-          title="Drill your tricky letters"
-          subtitle={`A minute or two on ${drillSteps.map(({ glyph }) => glyph).join(' ')}`}
-        />
+        <RowGroup>
+          <Row
+            icon="bullseye"
+            tone="warning"
+            title="Drill tricky letters"
+            subtitle={drillSteps.map(({ glyph }) => glyph).join(' ')}
+            onPress={() => router.navigate('/drill')}
+          />
+        </RowGroup>
       )}
       {lessons.map((lesson) => (
         <LessonRow
@@ -73,23 +76,21 @@ export function CourseScreen(): ReactElement {
           progress={getLessonProgress(course, lesson.id)}
         />
       ))}
-      <AppText role="heading" variant="heading" className="mt-2">
-        Explore
-      </AppText>
-      <CourseLink
-        href="/playground"
-        icon="cubes"
-        tone="vowel"
-        title="Block playground"
-        subtitle="Build any block and hear it"
-      />
-      <CourseLink
-        href="/guide"
-        icon="ear-listen"
-        tone="brand"
-        title="Sound guide"
-        subtitle="Why words sound the way they do"
-      />
+      <RowGroup title="Explore">
+        <Row
+          icon="cubes"
+          tone="vowel"
+          title="Block playground"
+          subtitle="Build any block and hear it"
+          onPress={() => router.navigate('/playground')}
+        />
+        <Row
+          icon="ear-listen"
+          title="Sound guide"
+          subtitle="Why words sound the way they do"
+          onPress={() => router.navigate('/guide')}
+        />
+      </RowGroup>
     </Screen>
   );
 }

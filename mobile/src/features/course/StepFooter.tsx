@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/Button';
+import { Footer } from '@/components/Footer';
+
+import { DoubleTapGuard } from './DoubleTapGuard';
+
+interface StepFooterProps {
+  label: string;
+  onPress(): void;
+}
+
+export function StepFooter({ label, onPress }: StepFooterProps): ReactElement {
+  return (
+    <DoubleTapGuard key={label}>
+      <Footer>
+        <Button label={label} onPress={onPress} />
+      </Footer>
+    </DoubleTapGuard>
+  );
+}

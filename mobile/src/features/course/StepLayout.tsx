@@ -1,0 +1,39 @@
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+
+import { AppText } from '@/components/AppText';
+import { Screen } from '@/components/Screen';
+import type { CourseItem } from '@/domain/course/lesson';
+
+import { useAutoplay } from '../audio/audioHooks';
+import { VoiceHint } from '../audio/VoiceHint';
+import { getItemUtterance } from './getItemUtterance';
+
+interface StepLayoutProps extends PropsWithChildren {
+  header: ReactNode;
+  footer: ReactNode;
+  title: string;
+  item: CourseItem;
+  /** Autoplay waits until this is true. */
+  isAudioRevealed?: boolean;
+}
+
+export function StepLayout({
+  header,
+  footer,
+  title,
+  item,
+  isAudioRevealed = true,
+  children,
+}: StepLayoutProps): ReactElement {
+  const utterance = getItemUtterance(item);
+  useAutoplay(utterance, isAudioRevealed);
+  return (
+    <Screen header={header} footer={footer}>
+      <AppText role="heading" variant="heading">
+        {title}
+      </AppText>
+      <VoiceHint utterance={utterance} />
+      {children}
+    </Screen>
+  );
+}
