@@ -6,9 +6,11 @@ export interface Network {
 }
 
 export function createPhoneNetwork(): Network {
-  // The reachability check would contact a third-party host.
+  // The reachability check would poll a Google host. Without it, `isInternetReachable` is always
+  // false on iOS, so only `isConnected` is meaningful.
   NetInfo.configure({ reachabilityShouldRun: () => false });
   return {
+    // An unknown state (null) counts as online, so that a request can still be tried.
     subscribe: (listener) =>
       NetInfo.addEventListener((state) => listener(state.isConnected !== false)),
   };

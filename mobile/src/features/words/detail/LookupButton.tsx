@@ -1,0 +1,73 @@
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, ActivityIndicator, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Icon } from '@/components/Icon';
+import { RaisedPressable } from '@/components/RaisedPressable';
+import { TONES } from '@/theme/tones';
+import { useColors } from '@/theme/useColors';
+
+import type { LookupStatus } from './useDefinitions';
+
+const LABEL = 'More definitions';
+
+const NEUTRAL = { faceClassName: TONES.neutral.outlineClassName, color: 'brand-text' } as const;
+
+const APPEARANCES = {
+  idle: { ...NEUTRAL, icon: 'book-open', caption: 'Look it up online' },
+  loading: { ...NEUTRAL, icon: null, caption: 'Looking it up…' },
+  failed: {
+    faceClassName: TONES.danger.outlineClassName,
+    color: 'danger-text',
+    icon: 'rotate-right',
+    caption: "Couldn't load, try again",
+  },
+  offline: {
+    faceClassName: 'border-border bg-border',
+    color: 'muted',
+    icon: 'plug-circle-xmark',
+    caption: 'Needs a connection',
+  },
+} as const;
+
+interface LookupButtonProps {
+  status: Exclude<LookupStatus, 'loaded'>;
+  onPress(): void;
+}
+
+export function LookupButton({ status, onPress }: LookupButtonProps): ReactElement {
+  const colors = useColors();
+  const { faceClassName, color, icon, caption } = APPEARANCES[status];
+
+  useEffect(() => {
+    if (status === 'failed') {
+      AccessibilityInfo.announceForAccessibility(caption);
+    }
+  }, [status, caption]);
+
+  return (
+    <RaisedPressable
+      accessibilityLabel={`${LABEL}. ${caption}`}
+      aria-busy={status === 'loading'}
+      disabled={status === 'loading' || status === 'offline'}
+      onPress={onPress}
+      faceClassName={`flex-row items-center gap-3 rounded-card px-4 py-3 ${faceClassName}`}
+    >
+      <View className="w-8 items-center">
+        {icon === null ? (
+          <ActivityIndicator color={colors[color]} />
+        ) : (
+          <Icon name={icon} size={20} color={color} />
+        )}
+      </View>
+      <View className="flex-1">
+        <AppText variant="label" weight="heavy" color={status === 'offline' ? 'muted' : 'ink'}>
+          {LABEL}
+        </AppText>
+        <AppText variant="caption" color={color}>
+          {caption}
+        </AppText>
+      </View>
+    </RaisedPressable>
+  );
+}
