@@ -1,4 +1,5 @@
 import pytest
+from sqlalchemy import make_url
 
 from moasori_server import database
 from tests.support.requests import sign_in
@@ -46,3 +47,11 @@ def test_sign_in_returns_503_during_outage(proxied_client, database_proxy):
     database_proxy.is_accepting = False
 
     assert sign_in(proxied_client).status_code == 503
+
+
+def test_api_connects_while_the_authentication_cache_is_empty(client, connection, database_url):
+    # Setting the same password evicts the caching_sha2_password entry, as a MySQL restart does.
+    password = make_url(database_url).password or ""
+    connection.exec_driver_sql("ALTER USER USER() IDENTIFIED BY %s", (password,))
+
+    assert client.get(DEFINITIONS_PATH).status_code == 200

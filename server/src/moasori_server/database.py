@@ -51,14 +51,23 @@ def create_sync_engine(database_url: str) -> Engine:
     return create_engine(build_driver_url(database_url, driver="pymysql"), poolclass=NullPool)
 
 
+def create_asyncmy_engine(database_url: str, **engine_options: Any) -> AsyncEngine:
+    return create_async_engine(
+        build_driver_url(database_url, driver="asyncmy"),
+        # Without TLS, caching_sha2_password needs the server's RSA key after each MySQL restart.
+        connect_args={"allow_public_key_retrieval": True},
+        **engine_options,
+    )
+
+
 def create_write_engine(database_url: str) -> AsyncEngine:
-    return create_async_engine(build_driver_url(database_url, driver="asyncmy"), pool_pre_ping=True)
+    return create_asyncmy_engine(database_url, pool_pre_ping=True)
 
 
 def create_read_engine(database_url: str) -> AsyncEngine:
     """Create an engine that costs one round trip a query: no ping, BEGIN or ROLLBACK."""
-    return create_async_engine(
-        build_driver_url(database_url, driver="asyncmy"),
+    return create_asyncmy_engine(
+        database_url,
         isolation_level="AUTOCOMMIT",
         skip_autocommit_rollback=True,
         pool_size=READ_POOL_SIZE,
