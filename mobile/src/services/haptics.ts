@@ -1,4 +1,5 @@
 import * as ExpoHaptics from 'expo-haptics';
+import { Platform } from 'react-native';
 
 export type HapticKind = 'selection' | 'success' | 'error';
 
@@ -12,9 +13,24 @@ const HAPTIC_PLAYERS: Record<HapticKind, () => Promise<void>> = {
   error: () => ExpoHaptics.notificationAsync(ExpoHaptics.NotificationFeedbackType.Error),
 };
 
+/** On Android, `HAPTIC_PLAYERS` drive the motor directly; these are the system's own effects. */
+const ANDROID_EFFECTS: Record<HapticKind, ExpoHaptics.AndroidHaptics> = {
+  selection: ExpoHaptics.AndroidHaptics.Virtual_Key,
+  success: ExpoHaptics.AndroidHaptics.Confirm,
+  error: ExpoHaptics.AndroidHaptics.Reject,
+};
+
+function startHaptic(kind: HapticKind): Promise<void> {
+  if (Platform.OS !== 'android') {
+    return HAPTIC_PLAYERS[kind]();
+  }
+  // It rejects `Confirm` and `Reject` before Android 11.
+  return ExpoHaptics.performAndroidHapticsAsync(ANDROID_EFFECTS[kind]).catch(HAPTIC_PLAYERS[kind]);
+}
+
 export const phoneHaptics: Haptics = {
   playHaptic(kind) {
-    // It rejects on a device with no vibration motor, where there is nothing else to do.
-    HAPTIC_PLAYERS[kind]().catch(() => undefined);
+    // Haptic feedback is optional, so a failure needs no handling.
+    startHaptic(kind).catch(() => undefined);
   },
 };
