@@ -10,10 +10,11 @@ import { createHttpDefinitionsClient } from '@/services/definitionsClient';
 import type { AppServices } from '@/stores/AppServices';
 
 const services: AppServices = {
+  // First, because it turns off NetInfo's request to a Google host, which Bugsnag would trigger.
+  ...createDeviceServices(),
   crashReporter: startCrashReporter(process.env.EXPO_PUBLIC_BUGSNAG_API_KEY),
   billing: unavailableBilling,
   definitions: createHttpDefinitionsClient(process.env.EXPO_PUBLIC_API_URL),
-  ...createDeviceServices(),
 };
 
 registerRootComponent(() => <AppRoot services={services} />);
