@@ -3,33 +3,25 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
-import type { LevelSummary, StartedState } from '@/domain/statistics/summarizeCards';
+import type { CardState } from '@/domain/scheduling/card';
+import type { LevelSummary } from '@/domain/statistics/summarizeCards';
 import { WORD_COUNT } from '@/domain/words/wordIds';
-import { TONES, type Tone } from '@/theme/tones';
+import { TONES } from '@/theme/tones';
 
 import { formatNumber } from '../formatting/formatText';
+import { STATE_STYLES } from '../words/stateStyles';
 import { ChartPanel } from './ChartPanel';
 
 /** A single word still draws a visible segment. */
 const MIN_SEGMENT_WIDTH = 6;
 
-const SEGMENTS: { state: StartedState; label: string; tone: Tone }[] = [
-  { state: 'known', label: 'known', tone: 'brand' },
-  { state: 'review', label: 'in review', tone: 'success' },
-  { state: 'learning', label: 'learning', tone: 'warning' },
-];
+const SEGMENT_STATES = ['known', 'review', 'relearning', 'learning'] as const;
 
 function LevelBar({ level, wordCount, startedWordCount, stateCounts }: LevelSummary): ReactElement {
-  const segments = SEGMENTS.filter(({ state }) => stateCounts[state] > 0).map(
-    ({ state, label, tone }) => ({
-      state,
-      tone,
-      count: stateCounts[state],
-      text: `${formatNumber(stateCounts[state])} ${label}`,
-    }),
-  );
-  const newWordCount = wordCount - startedWordCount;
-  const stateTexts = [...segments.map(({ text }) => text), `${formatNumber(newWordCount)} new`];
+  const describeState = (state: CardState): string =>
+    `${STATE_STYLES[state].label} ${formatNumber(stateCounts[state])}`;
+  const segmentStates = SEGMENT_STATES.filter((state) => stateCounts[state] > 0);
+  const stateTexts = [...segmentStates, 'new' as const].map(describeState);
   return (
     <View
       accessible
@@ -48,19 +40,19 @@ function LevelBar({ level, wordCount, startedWordCount, stateCounts }: LevelSumm
       <View
         className={`flex-row overflow-hidden rounded-full bg-border ${startedWordCount > 0 ? 'h-3.5' : 'h-1.5'}`}
       >
-        {segments.map(({ state, tone, count }) => (
+        {segmentStates.map((state) => (
           <View
             key={state}
-            className={TONES[tone].fillClassName}
-            style={{ flex: count, minWidth: MIN_SEGMENT_WIDTH }}
+            className={TONES[STATE_STYLES[state].tone].fillClassName}
+            style={{ flex: stateCounts[state], minWidth: MIN_SEGMENT_WIDTH }}
           />
         ))}
-        <View style={{ flex: newWordCount }} />
+        <View style={{ flex: stateCounts.new }} />
       </View>
-      {segments.length > 0 && (
+      {segmentStates.length > 0 && (
         <View className="flex-row flex-wrap gap-1.5 pt-0.5">
-          {segments.map(({ state, tone, text }) => (
-            <Badge key={state} tone={tone} label={text} />
+          {segmentStates.map((state) => (
+            <Badge key={state} tone={STATE_STYLES[state].tone} label={describeState(state)} />
           ))}
         </View>
       )}

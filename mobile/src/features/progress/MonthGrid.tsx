@@ -29,7 +29,7 @@ function DayCell({ day, today }: { day: CalendarDay; today: StudyDay }): ReactEl
       accessible
       role="img"
       accessibilityLabel={`${formatDayName(day.studyDay, today, 'monthAndDay', locale)}: ${description}`}
-      className={`h-10 items-center justify-center rounded-xl ${className}`}
+      className={`h-10 items-center justify-center rounded-lg ${className}`}
     >
       <AppText
         variant="caption"

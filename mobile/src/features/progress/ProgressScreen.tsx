@@ -1,6 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { AppText } from '@/components/AppText';
 import { Screen } from '@/components/Screen';
 import { StatTile } from '@/components/StatTile';
 import { TitleHeader } from '@/components/TitleHeader';
@@ -28,7 +29,7 @@ function sumValues(days: readonly DayValue[]): number {
 }
 
 function TotalTiles({ summary }: { summary: ProgressSummary }): ReactElement {
-  const { bestStreakDayCount, studiedDayCount, totalMinutes } = summary;
+  const { bestStreakDayCount, studiedDayCount } = summary;
   return (
     <View className="flex-row flex-wrap gap-2.5">
       <StatTile
@@ -41,9 +42,8 @@ function TotalTiles({ summary }: { summary: ProgressSummary }): ReactElement {
         icon="calendar-check"
         tone="brand"
         value={formatNumber(studiedDayCount)}
-        label="Study days"
+        label="Days studied"
       />
-      <StatTile icon="clock" tone="vowel" value={formatNumber(totalMinutes)} label="Minutes" />
     </View>
   );
 }
@@ -54,11 +54,11 @@ function ForecastPanel({ days, today }: WeekPanelProps): ReactElement {
     <ChartPanel
       icon="calendar-week"
       tone="brand"
-      title="Coming up"
+      title="Next 7 days"
       subtitle={
         dueCount > 0
-          ? `${formatCount(dueCount, 'review')} in the next 7 days`
-          : 'No reviews in the next 7 days. Words you study come back here.'
+          ? `${formatCount(dueCount, 'review')} coming up`
+          : 'No reviews are due. Words you study come back here.'
       }
     >
       {dueCount > 0 && <WeekChart days={days} today={today} unit="review" tone="brand" />}
@@ -66,7 +66,11 @@ function ForecastPanel({ days, today }: WeekPanelProps): ReactElement {
   );
 }
 
-function MinutesPanel({ days, today }: WeekPanelProps): ReactElement {
+function MinutesPanel({
+  days,
+  today,
+  totalMinutes,
+}: WeekPanelProps & { totalMinutes: number }): ReactElement {
   const minutes = sumValues(days);
   return (
     <ChartPanel
@@ -80,6 +84,11 @@ function MinutesPanel({ days, today }: WeekPanelProps): ReactElement {
       }
     >
       {minutes > 0 && <WeekChart days={days} today={today} unit="minute" tone="vowel" />}
+      {totalMinutes > 0 && (
+        <AppText variant="caption" color="muted">
+          {formatCount(totalMinutes, 'minute')} since your first day
+        </AppText>
+      )}
     </ChartPanel>
   );
 }
@@ -98,7 +107,11 @@ export function ProgressScreen(): ReactElement {
       <ForecastPanel days={summary.forecast} today={now.studyDay} />
       <LevelsPanel levels={summary.levels} startedWordCount={summary.startedWordCount} />
       <RecallPanel recall={summary.recall} />
-      <MinutesPanel days={summary.recentMinutes} today={now.studyDay} />
+      <MinutesPanel
+        days={summary.recentMinutes}
+        totalMinutes={summary.totalMinutes}
+        today={now.studyDay}
+      />
     </Screen>
   );
 }

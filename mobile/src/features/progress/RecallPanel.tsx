@@ -32,12 +32,9 @@ function RecallRing({ attemptCount, successCount }: Recall): ReactElement {
           )}
         </CircularProgress>
       </View>
-      <View className="flex-1 gap-1">
-        <AppText weight="bold">{countText}</AppText>
-        <AppText variant="caption" color="muted">
-          Reviews are timed for about 90%, so forgetting a few is part of the plan.
-        </AppText>
-      </View>
+      <AppText weight="bold" className="flex-1">
+        {countText}
+      </AppText>
     </View>
   );
 }
@@ -55,7 +52,14 @@ export function RecallPanel({ recall }: { recall: Recall }): ReactElement {
           : 'Review a word from an earlier day to see how much you remember.'
       }
     >
-      {hasAttempts && <RecallRing {...recall} />}
+      {hasAttempts && (
+        <>
+          <RecallRing {...recall} />
+          <AppText variant="caption" color="muted">
+            Reviews are timed for about 90%, so forgetting a few is part of the plan.
+          </AppText>
+        </>
+      )}
     </ChartPanel>
   );
 }
