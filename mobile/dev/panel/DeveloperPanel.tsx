@@ -26,6 +26,7 @@ const HANDLE_STYLE: ViewStyle = {
   width: 18,
   height: 64,
   alignItems: 'flex-end',
+  paddingRight: 3,
   justifyContent: 'center',
 };
 
@@ -48,13 +49,15 @@ export function DeveloperPanel(environment: DevEnvironment): ReactElement | null
       >
         <View className="rounded-full bg-muted" style={{ width: 4, height: 32, opacity: 0.4 }} />
       </Pressable>
-      <Dialog isVisible={isVisible} icon="flask" title="Developer panel" onDismiss={closePanel}>
-        <ClockSection {...environment} />
-        <SampleSection {...environment} />
-        <FailureSection {...environment} />
-        <StoreSection {...environment} />
-        <Button label="Close panel" variant="secondary" onPress={closePanel} />
-      </Dialog>
+      {isVisible && (
+        <Dialog isVisible icon="flask" title="Developer panel" onDismiss={closePanel}>
+          <Button label="Close panel" variant="secondary" onPress={closePanel} />
+          <ClockSection {...environment} />
+          <SampleSection {...environment} />
+          <FailureSection {...environment} />
+          <StoreSection {...environment} />
+        </Dialog>
+      )}
     </SafeAreaInsetsContext>
   );
 }

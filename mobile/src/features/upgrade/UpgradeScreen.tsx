@@ -25,14 +25,15 @@ export function UpgradeScreen(): ReactElement {
   const { now } = useProgress();
   const entitlement = useStore(useStores().entitlementStore, (state) => state.entitlement);
   const transaction = useTransaction();
-  useUpgradeExit(transaction.status === 'entitled');
+  const isExiting = useUpgradeExit(transaction.status === 'entitled');
 
   const status = getEntitlementStatus(entitlement, now.timestamp);
+  const hasOffers = status !== 'lifetime' && !isExiting;
   const { title, detail } = describeEntitlement(entitlement, now, locale);
   const header = (
     <View className="flex-row items-center justify-between py-1 pl-1.5 pr-5">
       <IconButton icon="xmark" accessibilityLabel="Close" onPress={navigateBack} />
-      {status !== 'lifetime' && (
+      {hasOffers && (
         <TextButton
           label="Restore"
           isDisabled={transaction.isPending}
@@ -42,7 +43,7 @@ export function UpgradeScreen(): ReactElement {
     </View>
   );
 
-  if (status === 'lifetime') {
+  if (!hasOffers) {
     const footer = (
       <Footer>
         <Button label="Done" onPress={navigateBack} />

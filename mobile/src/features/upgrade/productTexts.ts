@@ -8,15 +8,7 @@ interface ProductText {
 }
 
 export const PRODUCT_TEXTS: Record<Product, ProductText> = {
-  monthly: {
-    name: 'Monthly',
-    period: 'per month',
-    terms: 'Renews every month until you cancel in your store account.',
-  },
-  yearly: {
-    name: 'Yearly',
-    period: 'per year',
-    terms: 'Renews every year until you cancel in your store account.',
-  },
+  monthly: { name: 'Monthly', period: 'per month', terms: 'Renews every month until you cancel.' },
+  yearly: { name: 'Yearly', period: 'per year', terms: 'Renews every year until you cancel.' },
   lifetime: { name: 'Lifetime', period: 'once', terms: 'One payment. Nothing renews.' },
 };

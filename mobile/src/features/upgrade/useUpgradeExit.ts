@@ -10,8 +10,9 @@ import { navigateBack } from '../shell/navigation';
 /**
  * Leaves Upgrade after a successful transaction. With the `session` parameter it continues into
  * that session as soon as a plan is active, which a background refresh can also bring about.
+ * Returns whether the screen is leaving.
  */
-export function useUpgradeExit(hasTransactionSucceeded: boolean): void {
+export function useUpgradeExit(hasTransactionSucceeded: boolean): boolean {
   const { haptics } = useServices();
   const { session } = useLocalSearchParams<{ session?: string }>();
   const isPaid = useSessionAccess() === 'paid';
@@ -30,4 +31,5 @@ export function useUpgradeExit(hasTransactionSucceeded: boolean): void {
       }
     }, [haptics, session, shouldExit]),
   );
+  return shouldExit;
 }
