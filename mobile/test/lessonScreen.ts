@@ -3,9 +3,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { findLesson } from '@/content/lessons';
 import { isGradedStep, type GradedStep, type LessonStep } from '@/domain/course/lesson';
 import { decomposeSyllable, VOWELS } from '@/domain/hangul/syllable';
-import { DOUBLE_TAP_TIMEOUT_MS } from '@/features/course/DoubleTapGuard';
 
-import { advanceTimers } from './renderApp';
+import { pressButton } from './renderApp';
 
 export function getLessonSteps(lessonId: number) {
   return findLesson(lessonId)!.steps;
@@ -13,13 +12,6 @@ export function getLessonSteps(lessonId: number) {
 
 export function getGradedSteps(lessonId: number) {
   return getLessonSteps(lessonId).filter(isGradedStep);
-}
-
-/** Waits out the double-tap timeout of the footer first. */
-export async function pressFooterButton(label: string) {
-  await advanceTimers(DOUBLE_TAP_TIMEOUT_MS);
-  fireEvent.press(screen.getByLabelText(label));
-  await advanceTimers();
 }
 
 /** Returns the labels of the option or the tiles that make up an answer. */
@@ -49,10 +41,10 @@ export async function playSteps(
   for (const step of steps) {
     if (isGradedStep(step)) {
       enterAnswer(step, !missedSteps.includes(step));
-      await pressFooterButton('Check');
+      await pressButton('Check');
     } else if (step.kind === 'read') {
-      await pressFooterButton('Check my reading');
+      await pressButton('Check my reading');
     }
-    await pressFooterButton('Continue');
+    await pressButton('Continue');
   }
 }

@@ -4,6 +4,7 @@ import path from 'node:path';
 import type { PropsWithChildren } from 'react';
 import { AppState, type AppStateStatus } from 'react-native';
 
+import { DOUBLE_TAP_TIMEOUT_MS } from '@/components/DoubleTapGuard';
 import { AppProviders } from '@/features/shell/AppProviders';
 import { useStores } from '@/stores/AppContext';
 import type { AppServices } from '@/stores/AppServices';
@@ -48,8 +49,20 @@ export async function seedLearner(
   await waitForWrites(stores);
 }
 
+function isIgnoringTouches(element: ReturnType<typeof screen.getByRole> | null): boolean {
+  return (
+    element !== null &&
+    (element.props.style?.pointerEvents === 'none' || isIgnoringTouches(element.parent))
+  );
+}
+
+/** Waits out the double-tap timeout of a footer that has just appeared. */
 export async function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
+  const button = screen.getByRole('button', { name });
+  if (isIgnoringTouches(button)) {
+    await advanceTimers(DOUBLE_TAP_TIMEOUT_MS);
+  }
+  fireEvent.press(button);
   await advanceTimers();
 }
 

@@ -1,5 +1,3 @@
-import './mockTimePicker';
-
 import { render } from '@testing-library/react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 

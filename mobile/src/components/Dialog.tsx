@@ -20,7 +20,7 @@ interface DialogProps extends PropsWithChildren {
   message?: string;
   /** The backdrop or Android back was pressed. */
   onDismiss(): void;
-  /** The dialog has closed. Navigate, or open another dialog, only from here: iOS shows one modal. */
+  /** The closing animation has ended. Navigate only from here, or iOS can leave the modal stuck. */
   onHidden?(): void;
 }
 

@@ -7,6 +7,7 @@ import { TONES } from '@/theme/tones';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { Icon } from './Icon';
 import { useBottomPadding } from './Screen';
 
@@ -50,7 +51,9 @@ export function FeedbackPanel({
         <AppText color={textColor} maxFontSizeMultiplier={1.5}>
           {message}
         </AppText>
-        <Button label="Continue" variant={variant} onPress={onContinue} className="mt-3" />
+        <DoubleTapGuard>
+          <Button label="Continue" variant={variant} onPress={onContinue} className="mt-3" />
+        </DoubleTapGuard>
       </View>
     </Animated.View>
   );

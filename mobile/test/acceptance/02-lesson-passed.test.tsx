@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '../fakes/createFakeServices';
-import { getGradedSteps, getLessonSteps, playSteps, pressFooterButton } from '../lessonScreen';
+import { getGradedSteps, getLessonSteps, playSteps } from '../lessonScreen';
 import { pressButton, renderApp, seedLearner } from '../renderApp';
 
 async function finishWithNineOfTen() {
@@ -17,7 +17,7 @@ it('completes lesson 1 and unlocks lesson 2 at 9 of 10', async () => {
   await finishWithNineOfTen();
   expect(screen.getByText('9 of 10 correct')).toBeOnTheScreen();
 
-  await pressFooterButton('Back to course');
+  await pressButton('Back to course');
 
   expect(screen.getByLabelText('Lesson 1, First vowels, completed, best score 90%')).toBeEnabled();
   expect(screen.getByLabelText('Lesson 2, First consonants, available')).toBeEnabled();
@@ -36,7 +36,7 @@ it('keeps the completion when the app is closed on the results', async () => {
 it('opens lesson 2 from the results', async () => {
   await finishWithNineOfTen();
 
-  await pressFooterButton('Next lesson');
+  await pressButton('Next lesson');
 
   expect(screen.getByText('Meet the consonant ㄱ')).toBeOnTheScreen();
 });

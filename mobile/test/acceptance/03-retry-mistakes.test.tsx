@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '../fakes/createFakeServices';
-import { getGradedSteps, getLessonSteps, playSteps, pressFooterButton } from '../lessonScreen';
-import { renderApp, seedLearner } from '../renderApp';
+import { getGradedSteps, getLessonSteps, playSteps } from '../lessonScreen';
+import { pressButton, renderApp, seedLearner } from '../renderApp';
 import { getProgress } from '../stores';
 
 const MISSED_STEPS = getGradedSteps(1).filter((_step, index) => [1, 2, 9].includes(index));
@@ -18,7 +18,7 @@ async function finishWithSevenOfTen() {
 it('does not complete the lesson at 7 of 10', async () => {
   await finishWithSevenOfTen();
 
-  await pressFooterButton('Back to course');
+  await pressButton('Back to course');
 
   expect(screen.getByLabelText('Lesson 1, First vowels, available, best score 70%')).toBeEnabled();
   expect(screen.getByLabelText('Lesson 2, First consonants, locked')).toBeDisabled();
@@ -31,7 +31,7 @@ it('lists and repeats exactly the 3 missed items', async () => {
     .map((button) => button.props.accessibilityLabel);
   expect(listedLabels).toEqual(MISSED_STEPS.map(({ romanization }) => `Play ${romanization}`));
 
-  await pressFooterButton('Retry mistakes');
+  await pressButton('Retry mistakes');
   for (const step of MISSED_STEPS) {
     expect(screen.getByText(step.romanization)).toBeOnTheScreen();
     await playSteps([step]);
@@ -43,7 +43,7 @@ it('lists and repeats exactly the 3 missed items', async () => {
 it('records one completion with the duration of both rounds', async () => {
   const { services, stores } = await finishWithSevenOfTen();
   services.clock.advanceTime(40_000);
-  await pressFooterButton('Retry mistakes');
+  await pressButton('Retry mistakes');
   services.clock.advanceTime(20_000);
 
   await playSteps(MISSED_STEPS);

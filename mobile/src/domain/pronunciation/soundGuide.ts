@@ -75,7 +75,7 @@ export const SOUND_GUIDE: Record<SoundRuleId, SoundGuidePage> = {
     example: { spelling: '국물', spokenForm: '궁물', pos: 'noun', meaning: 'broth' },
   },
   lateralization: {
-    title: 'One long l',
+    title: 'One long ㄹ',
     summary: 'When ㄴ and ㄹ meet, both are said as ㄹ.',
     paragraphs: [
       'ㄴ and ㄹ are made in the same place, just behind your top teeth. When they meet, in either order, the ㄴ gives way.',

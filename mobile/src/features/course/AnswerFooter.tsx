@@ -6,7 +6,6 @@ import { Footer } from '@/components/Footer';
 import type { GradedStep } from '@/domain/course/lesson';
 
 import { describeAnswer } from './describeAnswer';
-import { DoubleTapGuard } from './DoubleTapGuard';
 import type { GradedStepProps } from './stepProps';
 
 interface AnswerFooterProps extends Omit<GradedStepProps<GradedStep>, 'header'> {
@@ -23,13 +22,11 @@ export function AnswerFooter({
 }: AnswerFooterProps): ReactElement {
   if (result) {
     return (
-      <DoubleTapGuard>
-        <FeedbackPanel
-          isCorrect={result.isCorrect}
-          message={describeAnswer(step, result.answer)}
-          onContinue={onContinue}
-        />
-      </DoubleTapGuard>
+      <FeedbackPanel
+        isCorrect={result.isCorrect}
+        message={describeAnswer(step, result.answer)}
+        onContinue={onContinue}
+      />
     );
   }
   return (

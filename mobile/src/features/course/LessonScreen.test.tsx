@@ -4,17 +4,12 @@ import { router } from 'expo-router';
 import { isGradedStep } from '@/domain/course/lesson';
 import type { AppStores } from '@/stores/createStores';
 
+import { DOUBLE_TAP_TIMEOUT_MS } from '@/components/DoubleTapGuard';
+
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
-import {
-  enterAnswer,
-  getGradedSteps,
-  getLessonSteps,
-  playSteps,
-  pressFooterButton,
-} from '../../../test/lessonScreen';
+import { enterAnswer, getGradedSteps, getLessonSteps, playSteps } from '../../../test/lessonScreen';
 import { advanceTimers, pressButton, renderApp, seedLearner } from '../../../test/renderApp';
 import { getProgress } from '../../../test/stores';
-import { DOUBLE_TAP_TIMEOUT_MS } from './DoubleTapGuard';
 
 const DIALOG_TIMEOUT_MS = 1000;
 
@@ -80,7 +75,7 @@ describe('lesson', () => {
     const { services, step } = await openFirstGradedStep(1);
     enterAnswer(step, false);
 
-    await pressFooterButton('Check');
+    await pressButton('Check');
 
     expect(
       screen.getByText('아 is ㅇ + ㅏ. You built 이, which sounds like “i”.'),
@@ -115,7 +110,7 @@ describe('lesson', () => {
     const app = await openRoute('/lesson/6', (stores) => completeLessons(stores, 5));
     await playSteps(getLessonSteps(6));
 
-    await pressFooterButton('Learn words');
+    await pressButton('Learn words');
 
     expect(app.getPathname()).toBe('/session');
   });
@@ -147,7 +142,7 @@ describe('leaving a lesson', () => {
 
   it('stays on the step when a back navigation is declined', async () => {
     await openRoute('/lesson/1');
-    await pressFooterButton('Continue');
+    await pressButton('Continue');
 
     act(() => router.back());
     await advanceTimers(DIALOG_TIMEOUT_MS);
@@ -159,7 +154,7 @@ describe('leaving a lesson', () => {
 
   it('leaves after confirmation', async () => {
     const app = await openRoute('/lesson/1');
-    await pressFooterButton('Continue');
+    await pressButton('Continue');
 
     await pressButton('Close lesson');
     await advanceTimers(DIALOG_TIMEOUT_MS);
@@ -182,7 +177,7 @@ describe('drill', () => {
       progressStore.getState().adjustLetterMisses(['ㅢ'], 3),
     );
     await pressButton(/Drill tricky letters/);
-    await pressFooterButton('Continue');
+    await pressButton('Continue');
 
     await playSteps(getGradedSteps(5).filter(({ glyph }) => glyph === '의사'));
 

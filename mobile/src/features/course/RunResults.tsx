@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
+import { DoubleTapGuard } from '@/components/DoubleTapGuard';
 import { Footer } from '@/components/Footer';
 import { IconBadge } from '@/components/IconBadge';
 import { Screen } from '@/components/Screen';
@@ -12,7 +13,6 @@ import { getScore, isRunPassed } from '@/domain/course/lessonRun';
 import { useServices } from '@/stores/AppContext';
 
 import { formatDuration } from '../formatting/formatText';
-import { DoubleTapGuard } from './DoubleTapGuard';
 import { formatScore } from './formatScore';
 import { ItemRow } from './ItemRow';
 import { navigateToCourse } from './navigateToCourse';

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
+import { DoubleTapGuard } from '@/components/DoubleTapGuard';
 import { Footer } from '@/components/Footer';
-
-import { DoubleTapGuard } from './DoubleTapGuard';
 
 interface StepFooterProps {
   label: string;

@@ -30,7 +30,7 @@ export function FlipCard({ header, word, card, onGrade, onKnown }: CardProps): R
     <Screen
       header={header}
       footer={
-        <CardFooter card={card} onKnown={onKnown}>
+        <CardFooter key={isRevealed ? 'grades' : 'reveal'} card={card} onKnown={onKnown}>
           {isRevealed ? (
             <GradeButtons card={card} onGrade={submitGrade} />
           ) : (

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { loadLevel } from '@/content/words';
@@ -49,6 +49,15 @@ describe('a card', () => {
       'Good, next in 2 days',
       'Easy, next in 8 days',
     ]);
+  });
+
+  it('takes the second tap of a double tap on "Show answer" for no grade', async () => {
+    await openSession();
+    await revealCard();
+
+    fireEvent.press(screen.getByLabelText(/^Hard/));
+
+    expect(screen.getByText('[사랑]')).toBeOnTheScreen();
   });
 
   it('shows the part of speech and example on the front of a homograph', async () => {

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
+import { DoubleTapGuard } from '@/components/DoubleTapGuard';
 import { Footer } from '@/components/Footer';
 import { Notice } from '@/components/Notice';
 import { Panel } from '@/components/Panel';
@@ -59,9 +60,11 @@ export function SessionSummary({ session, onUndo }: SessionSummaryProps): ReactE
   return (
     <Screen
       footer={
-        <Footer>
-          <Button label="Back to Home" onPress={navigateHome} />
-        </Footer>
+        <DoubleTapGuard>
+          <Footer>
+            <Button label="Back to Home" onPress={navigateHome} />
+          </Footer>
+        </DoubleTapGuard>
       }
     >
       <View className="min-h-target flex-row justify-end">

@@ -10,6 +10,7 @@ import { getReviewPaceMs } from '@/domain/statistics/pace';
 import { useServices, useStores } from '@/stores/AppContext';
 import { useProgress } from '@/stores/useProgress';
 
+import { ReminderRows } from '../reminder/ReminderRows';
 import { navigateBack } from '../shell/navigation';
 import { describeEntitlement } from '../upgrade/describeEntitlement';
 import { DailyLimitRow } from './DailyLimitRow';
@@ -69,6 +70,10 @@ export function SettingsScreen(): ReactElement {
           isOn={settings.autoplay}
           onChange={(autoplay) => updateSettings({ autoplay })}
         />
+      </RowGroup>
+
+      <RowGroup title="Reminder">
+        <ReminderRows />
       </RowGroup>
 
       <RowGroup title="Your progress">

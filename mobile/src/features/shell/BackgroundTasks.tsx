@@ -1,5 +1,6 @@
 import { useStores } from '@/stores/AppContext';
 
+import { useReminderSync } from '../reminder/useReminderSync';
 import { useClockTicks } from './useClockTicks';
 import { useForegroundEffect } from './useForegroundEffect';
 
@@ -8,5 +9,6 @@ export function BackgroundTasks(): null {
   useClockTicks();
   useForegroundEffect(useStores().audioStore.getState().detectVoice);
   useForegroundEffect(useStores().entitlementStore.getState().refreshEntitlement);
+  useReminderSync();
   return null;
 }

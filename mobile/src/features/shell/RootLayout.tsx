@@ -68,7 +68,10 @@ export function RootLayout(): ReactElement | null {
         >
           <Stack.Screen name="(tabs)" />
           <Stack.Screen name="welcome" options={{ animation: 'fade' }} />
-          <Stack.Screen name="session" options={FULL_SCREEN_OPTIONS} />
+          <Stack.Screen name="session" options={FULL_SCREEN_OPTIONS} dangerouslySingular />
+          <Stack.Screen name="lesson/[id]" options={FULL_SCREEN_OPTIONS} />
+          <Stack.Screen name="drill" options={FULL_SCREEN_OPTIONS} />
+          <Stack.Screen name="upgrade" options={{ animation: 'slide_from_bottom' }} />
         </Stack>
       </View>
     </GestureHandlerRootView>
