@@ -9,6 +9,7 @@ import { AppText } from './AppText';
 import { Button } from './Button';
 import { DoubleTapGuard } from './DoubleTapGuard';
 import { Icon } from './Icon';
+import { LetterText } from './LetterText';
 import { useBottomPadding } from './Screen';
 
 const OUTCOMES = {
@@ -48,9 +49,9 @@ export function FeedbackPanel({
             {title}
           </AppText>
         </View>
-        <AppText color={textColor} maxFontSizeMultiplier={1.5}>
+        <LetterText color={textColor} maxFontSizeMultiplier={1.5}>
           {message}
-        </AppText>
+        </LetterText>
         <DoubleTapGuard>
           <Button label="Continue" variant={variant} onPress={onContinue} className="mt-3" />
         </DoubleTapGuard>

@@ -5,6 +5,7 @@ import { TONES, type Tone } from '@/theme/tones';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { LetterText } from './LetterText';
 
 interface NoticeProps extends PropsWithChildren {
   icon: string;
@@ -33,7 +34,7 @@ export function Notice({
           {title}
         </AppText>
       </View>
-      {message !== undefined && <AppText variant="caption">{message}</AppText>}
+      {message !== undefined && <LetterText variant="caption">{message}</LetterText>}
       {children}
     </View>
   );

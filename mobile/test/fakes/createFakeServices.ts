@@ -33,7 +33,9 @@ export function createFakeServices<Overrides extends Partial<AppServices> = obje
     },
     storage: new MemoryStorage(),
   } satisfies AppServices;
-  return { ...services, ...overrides } as Omit<typeof services, keyof Overrides> & Overrides;
+  return { ...services, ...overrides } as NoInfer<
+    Omit<typeof services, keyof Overrides> & Overrides
+  >;
 }
 
 export type FakeServices = ReturnType<typeof createFakeServices<object>>;

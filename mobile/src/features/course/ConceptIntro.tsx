@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
+import { LetterText } from '@/components/LetterText';
 import type { ConceptIntroStep } from '@/domain/course/lesson';
 import { isSyllable } from '@/domain/hangul/syllable';
 
@@ -24,7 +24,7 @@ export function ConceptIntro({
       item={step}
       footer={<StepFooter label="Continue" onPress={onContinue} />}
     >
-      <AppText>{step.body}</AppText>
+      <LetterText>{step.body}</LetterText>
       {isSyllable(step.glyph) && (
         <View className="grow justify-center">
           <BlockDiagram block={step.glyph} />

@@ -20,6 +20,7 @@ import {
 import { useProgress } from '@/stores/useProgress';
 
 import { getSessionHref } from '../session/sessionRoutes';
+import { DrillRow, PlaygroundRow } from '../letters/PracticeRows';
 import { LessonRow } from './LessonRow';
 
 function LetterChartButton(): ReactElement {
@@ -60,13 +61,7 @@ export function CourseScreen(): ReactElement {
       {countCompletedLessons(course) === LESSON_COUNT && <CourseCompleteCard />}
       {drillSteps.length > 0 && (
         <RowGroup>
-          <Row
-            icon="bullseye"
-            tone="warning"
-            title="Drill tricky letters"
-            subtitle={drillSteps.map(({ glyph }) => glyph).join(' ')}
-            onPress={() => router.navigate('/drill')}
-          />
+          <DrillRow subtitle={drillSteps.map(({ glyph }) => glyph).join(' ')} />
         </RowGroup>
       )}
       {lessons.map((lesson) => (
@@ -77,13 +72,7 @@ export function CourseScreen(): ReactElement {
         />
       ))}
       <RowGroup title="Explore">
-        <Row
-          icon="cubes"
-          tone="vowel"
-          title="Block playground"
-          subtitle="Build any block and hear it"
-          onPress={() => router.navigate('/playground')}
-        />
+        <PlaygroundRow />
         <Row
           icon="ear-listen"
           title="Sound guide"

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Notice } from '@/components/Notice';
 import { Panel } from '@/components/Panel';
 import { findLetter } from '@/content/letters';
 import type { LetterIntroStep } from '@/domain/course/lesson';
@@ -10,6 +9,7 @@ import { TONES } from '@/theme/tones';
 
 import { PlayButton } from '../audio/PlayButton';
 import { getLetterTone } from '../letters/getLetterTone';
+import { LetterTips } from '../letters/LetterTips';
 import { StrokeAnimation } from '../letters/StrokeAnimation';
 import { getItemUtterance } from './getItemUtterance';
 import { StepFooter } from './StepFooter';
@@ -58,8 +58,7 @@ export function LetterIntro({
           </View>
         </View>
       </Panel>
-      <Notice icon="lightbulb" tone={tone} title="Remember it" message={letter.hook} />
-      <Notice icon="comment" tone={tone} title="Say it" message={letter.tip} />
+      <LetterTips letter={letter} />
     </StepLayout>
   );
 }

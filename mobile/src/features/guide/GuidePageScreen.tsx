@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
+import { LetterText } from '@/components/LetterText';
 import { Panel } from '@/components/Panel';
 import { Screen } from '@/components/Screen';
 import { TitleHeader } from '@/components/TitleHeader';
@@ -73,7 +74,7 @@ function GuidePage({ ruleId }: GuidePageProps): ReactElement {
       </Panel>
       <VoiceHint utterance={utterance} />
       {paragraphs.map((paragraph) => (
-        <AppText key={paragraph}>{paragraph}</AppText>
+        <LetterText key={paragraph}>{paragraph}</LetterText>
       ))}
       <ExampleWords ruleId={ruleId} />
       {nextRuleId && (

@@ -4,7 +4,6 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { RaisedPressable } from '@/components/RaisedPressable';
-import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 import { Screen } from '@/components/Screen';
 import { TILE_GAP } from '@/components/TileBoard';
@@ -17,6 +16,7 @@ import { TONES } from '@/theme/tones';
 import { navigateBack } from '../shell/navigation';
 import { getLetterTone } from './getLetterTone';
 import { describeLetterSound, LETTER_GROUP_TITLES } from './letterText';
+import { DrillRow, PlaygroundRow } from './PracticeRows';
 import { useTileWidth } from './useTileWidth';
 
 const MIN_TILE_WIDTH = 62;
@@ -51,21 +51,9 @@ export function LetterChartScreen(): ReactElement {
     <Screen header={<TitleHeader title="Letter chart" onBack={navigateBack} />}>
       <RowGroup>
         {Object.keys(letterMissCounts).length > 0 && (
-          <Row
-            icon="dumbbell"
-            tone="success"
-            title="Practise missed letters"
-            subtitle="A short drill, made for you"
-            onPress={() => router.push('/drill')}
-          />
+          <DrillRow subtitle="A short drill, made for you" />
         )}
-        <Row
-          icon="shapes"
-          tone="warning"
-          title="Block playground"
-          subtitle="Build any block and hear it"
-          onPress={() => router.push('/playground')}
-        />
+        <PlaygroundRow />
       </RowGroup>
       {Object.entries(LETTER_GROUP_TITLES).map(([group, title]) => (
         <View key={group} className="gap-2 pt-1">

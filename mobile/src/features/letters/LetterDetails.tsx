@@ -2,15 +2,14 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Notice } from '@/components/Notice';
 import { Panel } from '@/components/Panel';
 import { useContentWidth } from '@/components/useContentWidth';
 import type { Letter } from '@/domain/course/letter';
 
 import { PlayButton } from '../audio/PlayButton';
 import { VoiceHint } from '../audio/VoiceHint';
-import { getLetterTone } from './getLetterTone';
 import { describeLetterSound } from './letterText';
+import { LetterTips } from './LetterTips';
 import { StrokeAnimation } from './StrokeAnimation';
 
 const ANIMATION_WIDTH_RATIO = 0.6;
@@ -49,13 +48,7 @@ export function LetterDetails({ letter }: LetterDetailsProps): ReactElement {
         </View>
       </Panel>
       <VoiceHint utterance={utterance} />
-      <Notice
-        tone={getLetterTone(glyph)}
-        icon="comment"
-        title="How to say it"
-        message={letter.tip}
-      />
-      <Notice tone="warning" icon="lightbulb" title="How to remember it" message={letter.hook} />
+      <LetterTips letter={letter} />
       <Panel className="flex-row items-center gap-3 px-4 py-3">
         <View className="flex-1">
           <AppText variant="caption" weight="heavy" color="muted">

@@ -48,12 +48,12 @@ describe('letter chart', () => {
 
   it('offers the drill only once a letter has been missed', async () => {
     const { stores } = await openRoute('/letters');
-    expect(screen.queryByText('Practise missed letters')).toBeNull();
+    expect(screen.queryByText('Drill tricky letters')).toBeNull();
 
     act(() => stores.progressStore.getState().adjustLetterMisses(['ㅓ'], 1));
     await advanceTimers();
 
-    expect(screen.getByText('Practise missed letters')).toBeOnTheScreen();
+    expect(screen.getByText('Drill tricky letters')).toBeOnTheScreen();
   });
 
   it('returns to the chart in one step after paging through letters', async () => {

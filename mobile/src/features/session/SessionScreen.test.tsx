@@ -6,13 +6,13 @@ import type { Settings } from '@/domain/progress/settings';
 import { MINUTE_MS } from '@/domain/time/studyDay';
 import type { AppStores } from '@/stores/createStores';
 
-import { createFakeServices } from '../../../test/fakes/createFakeServices';
+import { createFakeServices, type FakeServices } from '../../../test/fakes/createFakeServices';
 import { advanceTimers, pressButton, renderApp, seedLearner } from '../../../test/renderApp';
 import { passRevealedCard, revealCard } from '../../../test/sessionScreen';
 import { completeSession, grantLifetime, launchStores, readSnapshot } from '../../../test/stores';
 
 interface SessionSetup {
-  services?: ReturnType<typeof createFakeServices<object>>;
+  services?: FakeServices;
   settings?: Partial<Settings>;
   /** Makes this level 1 word the first card. */
   spelling?: string;

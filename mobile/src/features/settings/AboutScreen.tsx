@@ -116,7 +116,7 @@ export function AboutScreen(): ReactElement {
   return (
     <Screen header={<TitleHeader title="About" onBack={navigateBack} />}>
       <View className="items-center gap-1 py-2">
-        <TileFan glyphs="ㅁㅗㅏ" size={60} />
+        <TileFan glyphs="ㅎㅏㄴ" size={60} />
         <AppText variant="title" className="mt-2">
           Moasori
         </AppText>

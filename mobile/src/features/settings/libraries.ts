@@ -10,7 +10,6 @@ export const LIBRARY_NAMES = [
   '@shopify/flash-list',
   '@tanstack/react-query',
   'axios',
-  'es-hangul',
   'expo',
   'expo-router',
   'nativewind',

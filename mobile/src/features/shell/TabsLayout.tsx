@@ -21,7 +21,7 @@ const TABS = [
 function TabIcon({ icon, isFocused }: { icon: string; isFocused: boolean }): ReactElement {
   return (
     <View
-      className={`h-8 w-14 items-center justify-center rounded-xl ${isFocused ? 'bg-success-tint' : ''}`}
+      className={`h-8 w-14 items-center justify-center overflow-hidden rounded-xl ${isFocused ? 'bg-success-tint' : ''}`}
     >
       <Icon name={icon} color={isFocused ? 'success-text' : 'muted'} />
     </View>

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { Pressable } from 'react-native';
 
-import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
+import { LetterText } from '@/components/LetterText';
 import { Notice } from '@/components/Notice';
 import { describeSoundChange } from '@/domain/pronunciation/describeSoundChange';
 import { explainPronunciation } from '@/domain/pronunciation/explainPronunciation';
@@ -21,7 +21,7 @@ function ChangeSentence({ change }: ChangeSentenceProps): ReactElement {
   const { ruleId } = change;
   const sentence = describeSoundChange(change);
   if (ruleId === null) {
-    return <AppText variant="caption">{sentence}</AppText>;
+    return <LetterText variant="caption">{sentence}</LetterText>;
   }
   return (
     <Pressable
@@ -31,9 +31,9 @@ function ChangeSentence({ change }: ChangeSentenceProps): ReactElement {
       onPress={() => openGuidePage(ruleId)}
       className="-my-0.5 min-h-target flex-row items-center gap-2 py-1 active:opacity-60"
     >
-      <AppText variant="caption" className="flex-1">
+      <LetterText variant="caption" className="flex-1">
         {sentence}
-      </AppText>
+      </LetterText>
       <Icon name="chevron-right" size={13} color="brand-text" />
     </Pressable>
   );
