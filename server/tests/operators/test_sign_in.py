@@ -1,13 +1,15 @@
+import asyncio
 from concurrent.futures import ThreadPoolExecutor
 from datetime import UTC, datetime, timedelta
 
 import pytest
 from sqlalchemy import update
 
-from dev.environment import OPERATOR_EMAIL
+from dev.environment import OPERATOR_EMAIL, OPERATOR_PASSWORD
 from moasori_server.database import get_utc_now
 from moasori_server.operators.models import AccessToken, AttemptCounter, Operator
 from moasori_server.operators.rate_limit import ADDRESS_LIMIT, SIGN_IN_LIMIT
+from moasori_server.operators.service import create_operator
 from tests.support.requests import sign_in
 
 ME_PATH = "/operator/api/me"
@@ -15,9 +17,9 @@ ME_PATH = "/operator/api/me"
 pytestmark = pytest.mark.usefixtures("operator")
 
 
-def fail_sign_in(client, *, attempt_count=SIGN_IN_LIMIT.max_attempt_count):
+def fail_sign_in(client, *, email=OPERATOR_EMAIL, attempt_count=SIGN_IN_LIMIT.max_attempt_count):
     for _ in range(attempt_count):
-        assert sign_in(client, password="wrong").status_code == 400
+        assert sign_in(client, email=email, password="wrong").status_code == 400
 
 
 def test_signed_in_operator_is_identified(operator_client):
@@ -67,6 +69,14 @@ def test_account_limit_spans_processes_addresses_and_letter_case(client, create_
 
     assert response.status_code == 429
     assert 0 < int(response.headers["retry-after"]) <= 901
+
+
+def test_account_limit_spans_spellings_that_mysql_lowercases_alike(client, database_url):
+    email = "admin@example.com"
+    asyncio.run(create_operator(database_url, email=email, password=OPERATOR_PASSWORD))
+    fail_sign_in(client, email=email)
+
+    assert sign_in(client, email="admİn@example.com").status_code == 429
 
 
 def test_account_limit_holds_for_concurrent_attempts(client):

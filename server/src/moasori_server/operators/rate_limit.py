@@ -1,11 +1,10 @@
 """Fixed-window attempt limits, counted in MySQL so that all API processes share them."""
 
-import hashlib
 from dataclasses import dataclass
 from datetime import timedelta
 
 from fastapi import HTTPException, status
-from sqlalchemy import delete, select
+from sqlalchemy import ColumnElement, delete, func, select
 from sqlalchemy.dialects.mysql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -20,8 +19,9 @@ class RateLimit:
     name: str
     max_attempt_count: int
 
-    def hash_key(self, subject: str) -> str:
-        return hashlib.sha256(f"{self.name}:{subject.lower()}".encode()).hexdigest()
+    def hash_key(self, subject: str) -> ColumnElement[str]:
+        # MySQL's LOWER also selects the account, and unlike str.lower it maps U+0130 to "i".
+        return func.sha2(func.lower(f"{self.name}:{subject}"), 256)
 
 
 ADDRESS_LIMIT = RateLimit("address", max_attempt_count=30)
