@@ -2,9 +2,11 @@ import zipfile
 from unittest.mock import AsyncMock
 
 import pytest
+from kombu.exceptions import OperationalError as BrokerError
 from starlette.websockets import WebSocketDisconnect
 
 from dev.mail_sink import find_free_port
+from moasori_server.imports import service
 from moasori_server.imports.runner import run_import
 from tests.support.exports import build_archive, build_document, build_entry
 from tests.support.requests import IMPORTS_PATH, LIVE_URL, get_imports, sign_in, upload_export
@@ -91,6 +93,18 @@ def test_unreachable_broker_fails_the_import(create_client):
     upload_export(client, DOCUMENT)
 
     assert "job queue could not be reached" in get_imports(client)[0]["errorMessage"]
+
+
+def test_broker_error_after_delivery_keeps_the_final_status(operator_client, settings, monkeypatch):
+    def deliver_then_raise(_celery, import_id):
+        run_import(settings, import_id)
+        raise BrokerError("injected loss of the broker's reply")
+
+    monkeypatch.setattr(service, "enqueue_import", deliver_then_raise)
+
+    response = upload_export(operator_client, DOCUMENT)
+
+    assert response.json()["status"] == get_imports(operator_client)[0]["status"] == "succeeded"
 
 
 def test_cancelled_upload_is_a_client_error(operator_client):

@@ -1,5 +1,4 @@
 import enum
-import uuid
 from datetime import datetime
 
 from sqlalchemy import Enum, String, Text
@@ -16,10 +15,6 @@ class ImportStatus(enum.StrEnum):
     RUNNING = enum.auto()
     SUCCEEDED = enum.auto()
     FAILED = enum.auto()
-
-
-def generate_import_id() -> str:
-    return uuid.uuid4().hex
 
 
 class DictionaryImport(Base):

@@ -2,6 +2,7 @@
 
 import asyncio
 import logging
+import uuid
 from typing import IO
 
 from celery import Celery
@@ -9,12 +10,7 @@ from kombu.exceptions import OperationalError as BrokerError
 from sqlalchemy import func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from moasori_server.imports.models import (
-    MAX_FILE_NAME_LENGTH,
-    DictionaryImport,
-    ImportStatus,
-    generate_import_id,
-)
+from moasori_server.imports.models import MAX_FILE_NAME_LENGTH, DictionaryImport, ImportStatus
 from moasori_server.imports.schemas import ImportListResponse, ImportResponse
 from moasori_server.imports.tasks import enqueue_import
 from moasori_server.imports.uploads import delete_upload, get_upload_path, save_upload
@@ -36,13 +32,13 @@ async def start_import(
     file_name: str,
     operator_email: str,
 ) -> DictionaryImport:
+    import_id = uuid.uuid4().hex
     record = DictionaryImport(
-        id=generate_import_id(),
+        id=import_id,
         operator_email=operator_email,
         # The end of the name is kept, because its extension selects the format.
         file_name=file_name[-MAX_FILE_NAME_LENGTH:],
     )
-    import_id = record.id
     try:
         path = get_upload_path(settings, import_id)
         await asyncio.to_thread(save_upload, source, path, file_name=record.file_name)
@@ -56,10 +52,16 @@ async def start_import(
         await asyncio.to_thread(enqueue_import, celery, import_id)
     except BrokerError:
         logger.exception("Failed to enqueue import %s", import_id)
-        record.status = ImportStatus.FAILED
-        record.error_message = BROKER_FAILURE_MESSAGE
+        # The broker may have delivered the message, so an import that a worker claimed is kept.
+        await session.execute(
+            update(DictionaryImport)
+            .filter_by(id=import_id, status=ImportStatus.QUEUED)
+            .values(status=ImportStatus.FAILED, error_message=BROKER_FAILURE_MESSAGE)
+        )
         await session.commit()
-        delete_upload(settings, import_id)
+        await session.refresh(record)
+        if record.status == ImportStatus.FAILED:
+            delete_upload(settings, import_id)
     return record
 
 
