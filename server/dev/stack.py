@@ -17,7 +17,7 @@ from dev.scratch_database import recreate_test_database
 from moasori_server.definitions.schemas import SeedRecord
 from moasori_server.definitions.seed import seed_words
 
-WAIT_TIMEOUT_SECONDS = 600
+WAIT_TIMEOUT_SECONDS = 60
 POLL_INTERVAL_SECONDS = 0.1
 
 
@@ -38,11 +38,16 @@ class Stack:
             yield worker_process
 
 
-def wait_until(condition: Callable[[], object], *, description: str) -> None:
-    deadline = time.monotonic() + WAIT_TIMEOUT_SECONDS
+def wait_until(
+    condition: Callable[[], object],
+    *,
+    description: str,
+    timeout_seconds: int = WAIT_TIMEOUT_SECONDS,
+) -> None:
+    deadline = time.monotonic() + timeout_seconds
     while not condition():
         if time.monotonic() > deadline:
-            raise TimeoutError(f"Waited {WAIT_TIMEOUT_SECONDS} s for {description}")
+            raise TimeoutError(f"Waited {timeout_seconds} s for {description}")
         time.sleep(POLL_INTERVAL_SECONDS)
 
 

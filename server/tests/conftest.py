@@ -3,6 +3,9 @@ from contextlib import ExitStack
 import hypothesis
 import pytest
 from fastapi.testclient import TestClient
+from fastapi_users.password import PasswordHelper
+from pwdlib import PasswordHash
+from pwdlib.hashers.argon2 import Argon2Hasher
 from sqlalchemy import delete, make_url
 
 from dev.environment import build_environment, create_test_operator, parse_settings
@@ -10,8 +13,9 @@ from dev.mail_sink import run_mail_sink
 from dev.scratch_database import recreate_test_database
 from moasori_server.app import create_app
 from moasori_server.database import Base, create_sync_engine
-from moasori_server.definitions.seed import seed_words
+from moasori_server.definitions.seed import upsert_words
 from moasori_server.imports.runner import run_import
+from moasori_server.operators import service as operator_service
 from tests.support.requests import get_imports, sign_in, upload_export
 from tests.support.tcp_proxy import TcpProxy
 from tests.support.words import SEED_RECORDS
@@ -20,17 +24,31 @@ hypothesis.settings.register_profile("seeded", derandomize=True, deadline=None, 
 hypothesis.settings.load_profile("seeded")
 
 
+@pytest.fixture(autouse=True)
+def minimize_password_hash_cost(monkeypatch):
+    """The end-to-end tests keep the production cost."""
+    password_hash = PasswordHash([Argon2Hasher(time_cost=1, memory_cost=8, parallelism=1)])
+    monkeypatch.setattr(operator_service, "password_helper", PasswordHelper(password_hash))
+
+
 @pytest.fixture(scope="session")
 def migrated_database_url():
     return recreate_test_database()
 
 
+@pytest.fixture(scope="session")
+def setup_connection(migrated_database_url):
+    """Shared, because PyMySQL loads the system's CA certificates for each new connection."""
+    with create_sync_engine(migrated_database_url).connect() as connection:
+        yield connection
+
+
 @pytest.fixture
-def database_url(migrated_database_url):
-    with create_sync_engine(migrated_database_url).begin() as connection:
+def database_url(migrated_database_url, setup_connection):
+    with setup_connection.begin():
         for table in reversed(Base.metadata.sorted_tables):
-            connection.execute(delete(table))
-    seed_words(migrated_database_url, SEED_RECORDS)
+            setup_connection.execute(delete(table))
+        upsert_words(setup_connection, SEED_RECORDS)
     return migrated_database_url
 
 

@@ -1,7 +1,7 @@
 from pathlib import Path
 
 from pydantic import TypeAdapter
-from sqlalchemy import case
+from sqlalchemy import Connection, case
 from sqlalchemy.dialects.mysql import insert
 
 from moasori_server.database import create_sync_engine
@@ -22,8 +22,8 @@ def load_seed_records(directory: Path = SEED_DIRECTORY) -> list[SeedRecord]:
     ]
 
 
-def seed_words(database_url: str, records: list[SeedRecord]) -> None:
-    """Insert or update records in one transaction. Imported definitions are kept."""
+def upsert_words(connection: Connection, records: list[SeedRecord]) -> None:
+    """Write records within the caller's transaction. Imported definitions are kept."""
     rows = [
         {
             "id": record.word_id,
@@ -33,14 +33,18 @@ def seed_words(database_url: str, records: list[SeedRecord]) -> None:
         }
         for record in records
     ]
-    with create_sync_engine(database_url).begin() as connection:
-        for start_index in range(0, len(rows), BATCH_SIZE):
-            statement = insert(Word).values(rows[start_index : start_index + BATCH_SIZE])
-            connection.execute(
-                statement.on_duplicate_key_update(
-                    dictionary_entry_id=statement.inserted.dictionary_entry_id,
-                    definitions=case(
-                        (Word.is_imported, Word.definitions), else_=statement.inserted.definitions
-                    ),
-                )
+    for start_index in range(0, len(rows), BATCH_SIZE):
+        statement = insert(Word).values(rows[start_index : start_index + BATCH_SIZE])
+        connection.execute(
+            statement.on_duplicate_key_update(
+                dictionary_entry_id=statement.inserted.dictionary_entry_id,
+                definitions=case(
+                    (Word.is_imported, Word.definitions), else_=statement.inserted.definitions
+                ),
             )
+        )
+
+
+def seed_words(database_url: str, records: list[SeedRecord]) -> None:
+    with create_sync_engine(database_url).begin() as connection:
+        upsert_words(connection, records)

@@ -3,6 +3,7 @@ import uuid
 from fastapi import BackgroundTasks, Request, Response
 from fastapi.security import OAuth2PasswordRequestForm
 from fastapi_users import BaseUserManager, InvalidPasswordException, UUIDIDMixin
+from fastapi_users.password import PasswordHelper
 from fastapi_users.schemas import BaseUserCreate
 from fastapi_users_db_sqlalchemy import SQLAlchemyUserDatabase
 from sqlalchemy import delete
@@ -21,12 +22,14 @@ from moasori_server.settings import Settings
 
 MIN_PASSWORD_LENGTH = 12
 
+password_helper = PasswordHelper()
+
 
 class OperatorManager(UUIDIDMixin, BaseUserManager[Operator, uuid.UUID]):
     """The account rules that the command line and the back office share."""
 
     def __init__(self, session: AsyncSession) -> None:
-        super().__init__(SQLAlchemyUserDatabase(session, Operator))
+        super().__init__(SQLAlchemyUserDatabase(session, Operator), password_helper)
         self.session = session
 
     async def validate_password(self, password: str, user: BaseUserCreate | Operator) -> None:
