@@ -15,10 +15,12 @@ def sign_in(page, password=OPERATOR_PASSWORD):
     page.get_by_role("button", name="Sign in").click()
 
 
-def upload_file(page, name, content):
-    page.get_by_role("button", name="Dictionary export").set_input_files(
-        {"name": name, "mimeType": "application/octet-stream", "buffer": content}
-    )
+def build_file(name, content):
+    return {"name": name, "mimeType": "application/octet-stream", "buffer": content}
+
+
+def upload_file(page, file):
+    page.get_by_role("button", name="Dictionary export").set_input_files(file)
     page.get_by_role("button", name="Upload and import").click()
 
 
@@ -27,7 +29,7 @@ def test_uploaded_export_is_imported_and_served(page, stack):
     sign_in(page)
     expect(page.get_by_text("No imports yet")).to_be_visible()
 
-    upload_file(page, "<b>사전.zip", build_archive({"1.xml": document}))
+    upload_file(page, build_file("<b>사전.zip", build_archive({"1.xml": document})))
     expect(page.get_by_role("listitem")).to_contain_text("<b>사전.zip Waiting")
     with stack.run_worker():
         expect(page.get_by_role("listitem")).to_contain_text("1 word updated from 1 entry.")
@@ -40,9 +42,20 @@ def test_uploaded_export_is_imported_and_served(page, stack):
 def test_refused_upload_shows_the_reason(page):
     sign_in(page)
 
-    upload_file(page, "export.zip", b"not a ZIP")
+    upload_file(page, build_file("export.zip", b"not a ZIP"))
 
     expect(page.get_by_role("alert")).to_contain_text("The ZIP file is damaged.")
+
+
+def test_file_over_500_mb_is_refused_with_the_limit(page, tmp_path):
+    path = tmp_path / "export.xml"
+    with path.open("wb") as sparse_file:
+        sparse_file.truncate(500_000_001)
+    sign_in(page)
+
+    upload_file(page, path)
+
+    expect(page.get_by_role("alert")).to_contain_text("over the limit of 500 MB")
 
 
 def test_operator_resets_a_forgotten_password_and_signs_out(page, stack):

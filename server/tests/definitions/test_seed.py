@@ -35,6 +35,10 @@ def test_bundled_records_cover_each_word_of_the_official_list_once():
     assert word_numbers == list(range(1, 10_636))
 
 
+def test_bundled_records_have_one_to_three_senses():
+    assert {len(record.definitions) for record in load_seed_records()} <= {1, 2, 3}
+
+
 def test_seeding_stores_every_bundled_record(database_url, connection):
     records = load_seed_records()
 
