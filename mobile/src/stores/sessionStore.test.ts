@@ -115,6 +115,15 @@ describe('queue', () => {
 
     expect(getCurrentWordId(stores)).toBe(getLevelIds(1)[2]);
   });
+
+  it('replaces a queued new word that another screen marked known', async () => {
+    const { stores } = await startPaidSession({ newPerDay: 2 });
+    stores.progressStore.getState().markWordsKnown([getLevelIds(1)[1]!]);
+
+    gradeCurrentCard(stores, 'good');
+
+    expect(getCurrentWordId(stores)).toBe(getLevelIds(1)[2]);
+  });
 });
 
 describe('grading', () => {

@@ -9,7 +9,7 @@ import {
   endSession,
   gradeCard,
   isGradable,
-  skipKnownWord,
+  markNewCardKnown,
   skipUngradableCards,
   type Session,
   type SessionTransition,
@@ -19,7 +19,7 @@ import { MINUTE_MS, type Moment } from '@/domain/time/studyDay';
 
 import type { ClockStore } from './clockStore';
 import type { EntitlementStore } from './entitlementStore';
-import type { ProgressStore } from './progressStore';
+import type { ProgressState, ProgressStore } from './progressStore';
 
 const BREAK_OFFER_DURATION_MS = 10 * MINUTE_MS;
 
@@ -72,9 +72,9 @@ export function createSessionStore({
     isSavingOwnChange = false;
   }
 
-  const store = createStore<SessionState>((set, get) => {
+  return createStore<SessionState>((set, get) => {
     function presentNextCard(nextSession: Session): void {
-      const session = skipUngradableCards(nextSession, getProgress(), getNow());
+      const session = skipUngradableCards(nextSession, getProgress(), loadLevel, getNow());
       const isBreakDue =
         get().breakOffer === 'pending' && session.durationMs >= BREAK_OFFER_DURATION_MS;
       presentationStartTime = getForegroundTime();
@@ -104,6 +104,28 @@ export function createSessionStore({
       presentNextCard(transition?.session ?? session);
     }
 
+    /** Keeps the session consistent with a change that another screen made, such as Word detail. */
+    function followProgress({ status, progress }: ProgressState, previous: ProgressState): void {
+      const { session } = get();
+      const { cards, dailyTotals } = previous.progress;
+      if (!session || isSavingOwnChange) {
+        return;
+      }
+      if (status === 'replacing') {
+        set({ session: null, breakOffer: 'pending' });
+      } else if (progress.cards !== cards || progress.dailyTotals !== dailyTotals) {
+        // Undo restores whole records, so it would also revert that change.
+        const nextSession = { ...session, undo: null };
+        const item = session.queue.current;
+        if (item && !isGradable(progress, item.wordId, getNow())) {
+          presentNextCard(nextSession);
+        } else {
+          set({ session: nextSession });
+        }
+      }
+    }
+    progressStore.subscribe(followProgress);
+
     return {
       session: null,
       presentationId: 0,
@@ -130,9 +152,9 @@ export function createSessionStore({
         }),
 
       markCurrentKnown: (presentationId) =>
-        actOnCurrentCard(presentationId, (session, { wordId }, progress, now) =>
+        actOnCurrentCard(presentationId, (session, { wordId }, progress) =>
           getCard(progress.cards, wordId).state === 'new'
-            ? skipKnownWord(session, progress, loadLevel, wordId, now)
+            ? markNewCardKnown(session, progress, wordId)
             : undefined,
         ),
 
@@ -167,19 +189,4 @@ export function createSessionStore({
       },
     };
   });
-
-  progressStore.subscribe(({ status, progress }, { progress: previous }) => {
-    const { session } = store.getState();
-    if (!session || isSavingOwnChange) {
-      return;
-    }
-    if (status === 'replacing') {
-      store.setState({ session: null, breakOffer: 'pending' });
-    } else if (progress.cards !== previous.cards || progress.dailyTotals !== previous.dailyTotals) {
-      // Undo restores whole records, so it would also revert this change from another screen.
-      store.setState({ session: { ...session, undo: null } });
-    }
-  });
-
-  return store;
 }

@@ -1,6 +1,5 @@
 import { getDailyTotals } from '../progress/dailyTotals';
 import {
-  applyProgressChange,
   getCard,
   type Progress,
   type ProgressChange,
@@ -75,10 +74,20 @@ export function isGradable(progress: Progress, wordId: string, now: Moment): boo
   return state === 'new' ? getNewCardAllowance(progress, now.studyDay) > 0 : state !== 'known';
 }
 
-export function skipUngradableCards(session: Session, progress: Progress, now: Moment): Session {
+/** Advances past ungradable cards. A new word that is known uses no allowance, so another follows. */
+export function skipUngradableCards(
+  session: Session,
+  progress: Progress,
+  loadLevel: LevelLoader,
+  now: Moment,
+): Session {
   let { queue } = session;
   while (queue.current && !isGradable(progress, queue.current.wordId, now)) {
-    queue = advanceQueue(queue, now.timestamp);
+    const { state, reps } = getCard(progress.cards, queue.current.wordId);
+    const replacementCount = state === 'known' && reps === 0 ? 1 : 0;
+    const replacements = listNewItems(progress, loadLevel, replacementCount, queue.upcoming);
+    const upcoming = [...queue.upcoming, ...replacements];
+    queue = advanceQueue({ upcoming, learning: queue.learning }, now.timestamp);
   }
   return { ...session, queue };
 }
@@ -134,23 +143,17 @@ export function gradeCard(
   };
 }
 
-/** Marks the new card `wordId` as known, and queues another new card in its place. */
-export function skipKnownWord(
+/** Marks the new card `wordId` as known. `skipUngradableCards` then replaces it. */
+export function markNewCardKnown(
   session: Session,
   progress: Progress,
-  loadLevel: LevelLoader,
   wordId: string,
-  now: Moment,
 ): SessionTransition {
   const previousCard = getCard(progress.cards, wordId);
-  const change = { cards: [markCardKnown(previousCard)] };
-  const { upcoming, learning } = session.queue;
-  const replacements = listNewItems(applyProgressChange(progress, change), loadLevel, 1, upcoming);
   return {
-    change,
+    change: { cards: [markCardKnown(previousCard)] },
     session: {
       ...session,
-      queue: advanceQueue({ upcoming: [...upcoming, ...replacements], learning }, now.timestamp),
       knownCount: session.knownCount + 1,
       undo: { session, change: { cards: [previousCard] } },
     },
