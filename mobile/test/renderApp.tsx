@@ -49,7 +49,9 @@ export async function seedLearner(
   await waitForWrites(stores);
 }
 
-function isIgnoringTouches(element: ReturnType<typeof screen.getByRole> | null): boolean {
+type Element = ReturnType<typeof screen.getByRole>;
+
+function isIgnoringTouches(element: Element | null): boolean {
   return (
     element !== null &&
     (element.props.style?.pointerEvents === 'none' || isIgnoringTouches(element.parent))
@@ -57,13 +59,16 @@ function isIgnoringTouches(element: ReturnType<typeof screen.getByRole> | null):
 }
 
 /** Waits out the double-tap timeout of a footer that has just appeared. */
-export async function pressButton(name: string | RegExp) {
-  const button = screen.getByRole('button', { name });
-  if (isIgnoringTouches(button)) {
+export async function pressElement(element: Element) {
+  if (isIgnoringTouches(element)) {
     await advanceTimers(DOUBLE_TAP_TIMEOUT_MS);
   }
-  fireEvent.press(button);
+  fireEvent.press(element);
   await advanceTimers();
+}
+
+export function pressButton(name: string | RegExp) {
+  return pressElement(screen.getByRole('button', { name }));
 }
 
 export async function setAppState(state: AppStateStatus) {

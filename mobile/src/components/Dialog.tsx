@@ -1,12 +1,11 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { Pressable, ScrollView, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DURATIONS_MS } from '@/theme/tokens';
 import type { Tone } from '@/theme/tones';
-import { useColors } from '@/theme/useColors';
 
 import { AppText } from './AppText';
 import { IconBadge } from './IconBadge';
@@ -35,11 +34,19 @@ export function Dialog({
   onHidden = () => undefined,
   children,
 }: DialogProps): ReactElement {
-  const colors = useColors();
   const { top } = useSafeAreaInsets();
   const bottomPadding = useBottomPadding();
   // The library treats a duration of 0 as its default.
   const durationMs = useReducedMotion() ? 1 : DURATIONS_MS.normal;
+  // The library's own backdrop is an unlabelled stop for screen readers.
+  const backdrop = (
+    <Pressable
+      accessible={false}
+      importantForAccessibility="no"
+      onPress={onDismiss}
+      className="flex-1 bg-scrim"
+    />
+  );
   return (
     <Modal
       avoidKeyboard
@@ -50,15 +57,13 @@ export function Dialog({
       animationOutTiming={durationMs}
       backdropTransitionInTiming={durationMs}
       backdropTransitionOutTiming={durationMs}
-      backdropColor={colors.scrim}
       backdropOpacity={0.6}
       onBackButtonPress={onDismiss}
-      onBackdropPress={onDismiss}
+      customBackdrop={backdrop}
       onModalHide={onHidden}
       style={{ margin: 0, paddingTop: top, justifyContent: 'flex-end' }}
     >
       <View
-        aria-modal
         onAccessibilityEscape={onDismiss}
         className="w-full max-w-2xl shrink self-center rounded-t-card bg-surface"
       >

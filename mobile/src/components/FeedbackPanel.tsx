@@ -1,5 +1,5 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { type ReactElement } from 'react';
+import { View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
 import { DURATIONS_MS } from '@/theme/tokens';
@@ -11,6 +11,7 @@ import { DoubleTapGuard } from './DoubleTapGuard';
 import { Icon } from './Icon';
 import { LetterText } from './LetterText';
 import { useBottomPadding } from './Screen';
+import { useAnnouncement } from './useAnnouncement';
 
 const OUTCOMES = {
   correct: { tone: 'success', icon: 'circle-check', variant: 'primary', title: 'That’s it!' },
@@ -33,9 +34,7 @@ export function FeedbackPanel({
   const { tintClassName, textColor } = TONES[tone];
   const bottomPadding = useBottomPadding();
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(`${title} ${message}`);
-  }, [title, message]);
+  useAnnouncement(`${title} ${message}`);
 
   return (
     <Animated.View entering={FadeInDown.duration(DURATIONS_MS.normal)}>

@@ -6,12 +6,15 @@ import { TONES, type Tone } from '@/theme/tones';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { LetterText } from './LetterText';
+import { useAnnouncement } from './useAnnouncement';
 
 interface NoticeProps extends PropsWithChildren {
   icon: string;
   title: string;
   message?: string;
   tone?: Tone;
+  /** Set on the result of an action, so that a screen reader speaks it when it appears. */
+  isAnnounced?: boolean;
 }
 
 /** A tinted note inside a screen. The children follow the message. */
@@ -20,9 +23,11 @@ export function Notice({
   title,
   message,
   tone = 'brand',
+  isAnnounced = false,
   children,
 }: NoticeProps): ReactElement {
   const { tintClassName, textColor } = TONES[tone];
+  useAnnouncement(isAnnounced ? `${title}. ${message ?? ''}` : undefined);
   return (
     <View
       role={tone === 'danger' ? 'alert' : undefined}

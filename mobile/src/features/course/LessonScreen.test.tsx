@@ -1,10 +1,9 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
+import { DOUBLE_TAP_TIMEOUT_MS } from '@/components/DoubleTapGuard';
 import { isGradedStep } from '@/domain/course/lesson';
 import type { AppStores } from '@/stores/createStores';
-
-import { DOUBLE_TAP_TIMEOUT_MS } from '@/components/DoubleTapGuard';
 
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import { enterAnswer, getGradedSteps, getLessonSteps, playSteps } from '../../../test/lessonScreen';
@@ -43,6 +42,19 @@ describe('lesson', () => {
     await pressButton(/^Lesson 2,/);
 
     expect(services.speech.speakText).toHaveBeenLastCalledWith('가', 'korean-voice');
+  });
+
+  it.each([
+    ['korean-voice', 0],
+    [undefined, 1],
+  ])('with the voice %s, labels %d sounds as approximate', async (voiceId, labelCount) => {
+    const services = createFakeServices();
+    services.speech.findKoreanVoiceId.mockResolvedValue(voiceId);
+    await seedLearner(services, (stores) => completeLessons(stores, 1));
+
+    await renderApp(services, '/lesson/2');
+
+    expect(screen.queryAllByText('Approximate')).toHaveLength(labelCount);
   });
 
   it('advances one step on a double tap', async () => {

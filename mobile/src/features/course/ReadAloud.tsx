@@ -6,6 +6,7 @@ import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { Notice } from '@/components/Notice';
 import { Panel } from '@/components/Panel';
+import { useAnnouncement } from '@/components/useAnnouncement';
 import { useContentWidth } from '@/components/useContentWidth';
 import type { ReadStep } from '@/domain/course/lesson';
 import { DURATIONS_MS } from '@/theme/tokens';
@@ -23,9 +24,10 @@ const PANEL_INSET = 36;
 
 function Reading({ step }: { step: ReadStep }): ReactElement {
   const { glyph, spokenForm, romanization, meaning } = step;
+  useAnnouncement(`${romanization}. ${meaning ?? ''}`);
   return (
     <Animated.View entering={FadeIn.duration(DURATIONS_MS.normal)}>
-      <View aria-live="polite" className="items-center gap-1">
+      <View className="items-center gap-1">
         {spokenForm !== glyph && <SpokenForm word={{ spelling: glyph, spokenForm }} size={24} />}
         <AppText variant="title" color="brand-text" className="text-center">
           {romanization}

@@ -1,5 +1,5 @@
 import { createMoment } from '../../../test/moments';
-import { formatDueTime } from './formatDates';
+import { formatDueTime, formatStudyDay } from './formatDates';
 
 it.each([
   ['03-01T09:00', '03-01T08:00', 'now'],
@@ -11,4 +11,9 @@ it.each([
 ])('at %s, describes %s as "%s"', (now, due, expected) => {
   const dueTime = Date.parse(`2027-${due}+09:00`);
   expect(formatDueTime(dueTime, createMoment(`2027-${now}+09:00`), 'en-GB')).toBe(expected);
+});
+
+it('names the Gregorian month in a locale with another calendar', () => {
+  const { studyDay } = createMoment('2027-01-10T09:00+09:00');
+  expect(formatStudyDay(studyDay, 'monthAndYear', 'th-TH')).toBe('มกราคม 2027');
 });

@@ -26,7 +26,11 @@ function formatLocalTime(localTime: number, format: DateFormat, locale: string):
   const cacheKey = `${locale} ${format}`;
   const formatter =
     formatters.get(cacheKey) ??
-    new Intl.DateTimeFormat(locale, { ...FORMAT_OPTIONS[format], timeZone: 'UTC' });
+    new Intl.DateTimeFormat(locale, {
+      ...FORMAT_OPTIONS[format],
+      calendar: 'gregory',
+      timeZone: 'UTC',
+    });
   formatters.set(cacheKey, formatter);
   return formatter.format(localTime);
 }

@@ -47,8 +47,8 @@ function ExampleRow({ word }: ExampleRowProps): ReactElement {
     <View className="flex-row items-center border-t border-border pr-3">
       <Pressable
         role="button"
-        accessibilityLabel={`${word.spelling}, ${meanings}, level ${word.topikLevel}`}
-        onPress={() => router.push(`/word/${word.id}`)}
+        accessibilityLabel={`${word.spelling}, said ${word.spokenForm}, ${meanings}, level ${word.topikLevel}`}
+        onPress={() => router.navigate(`/word/${word.id}`)}
         className="flex-1 flex-row items-center gap-2 px-4 py-3 active:opacity-60"
       >
         <View className="flex-1">

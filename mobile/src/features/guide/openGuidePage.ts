@@ -3,5 +3,5 @@ import { router } from 'expo-router';
 import type { SoundRuleId } from '@/domain/pronunciation/soundChange';
 
 export function openGuidePage(ruleId: SoundRuleId): void {
-  router.push(`/guide/${ruleId}`);
+  router.navigate(`/guide/${ruleId}`);
 }

@@ -4,6 +4,7 @@ import Svg from 'react-native-svg';
 
 import { AppText } from '@/components/AppText';
 import { Panel } from '@/components/Panel';
+import { useChangeAnnouncement } from '@/components/useAnnouncement';
 import { getBlockStrokes } from '@/domain/strokes/getBlockStrokes';
 import type { Utterance } from '@/stores/audioStore';
 import { LETTER_ROLE_TONES } from '@/theme/tones';
@@ -27,6 +28,7 @@ interface BlockPreviewProps {
 export function BlockPreview({ block }: BlockPreviewProps): ReactElement {
   const size = useWindowDimensions().height * DRAWING_HEIGHT_RATIO;
   const { spokenForm, romanization } = pronounceBlock(block);
+  useChangeAnnouncement(romanization);
   return (
     <Panel className="flex-row items-center gap-2 p-3">
       <Svg aria-hidden width={size} height={size} viewBox={CANVAS_VIEW_BOX}>
@@ -40,7 +42,7 @@ export function BlockPreview({ block }: BlockPreviewProps): ReactElement {
         ))}
       </Svg>
       <View className="flex-1 items-center gap-1.5">
-        <View accessible aria-live="polite" className="items-center">
+        <View accessible className="items-center">
           <AppText isKorean variant="display" weight="bold" maxFontSizeMultiplier={1.1}>
             {spokenForm === block ? block : `${block} [${spokenForm}]`}
           </AppText>

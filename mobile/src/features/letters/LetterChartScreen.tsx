@@ -31,7 +31,7 @@ function ChartTile({ letter }: ChartTileProps): ReactElement {
   return (
     <RaisedPressable
       accessibilityLabel={`${letter.glyph}, ${describeLetterSound(letter)}`}
-      onPress={() => router.push(`/letters/${letter.glyph}`)}
+      onPress={() => router.navigate(`/letters/${letter.glyph}`)}
       faceClassName={`items-center rounded-tile pb-1.5 ${outlineClassName}`}
       style={{ width: useTileWidth(MIN_TILE_WIDTH) }}
     >

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { IconButton } from '@/components/IconButton';
 import { Panel } from '@/components/Panel';
+import { useChangeAnnouncement } from '@/components/useAnnouncement';
 import type { DailyTotals } from '@/domain/progress/dailyTotals';
 import { getCalendarMonth, getMonthIndex } from '@/domain/statistics/calendar';
 import type { StudyDay } from '@/domain/time/studyDay';
@@ -28,6 +29,8 @@ export function CalendarPanel({ history, today }: CalendarPanelProps): ReactElem
   const monthOffset = Math.max(requestedOffset, firstMonthIndex - currentMonthIndex);
   const monthIndex = currentMonthIndex + monthOffset;
   const month = getCalendarMonth(history, monthIndex, today);
+  const monthName = formatStudyDay(month.firstDay, 'monthAndYear', locale);
+  useChangeAnnouncement(monthName);
   return (
     <Panel className="gap-3 px-4 pb-4 pt-3">
       <View className="-mx-2 flex-row items-center">
@@ -37,9 +40,9 @@ export function CalendarPanel({ history, today }: CalendarPanelProps): ReactElem
           isDisabled={monthIndex === firstMonthIndex}
           onPress={() => setRequestedOffset(monthOffset - 1)}
         />
-        <View accessible role="heading" aria-live="polite" className="flex-1">
+        <View accessible role="heading" className="flex-1">
           <AppText variant="label" weight="heavy" className="text-center">
-            {formatStudyDay(month.firstDay, 'monthAndYear', locale)}
+            {monthName}
           </AppText>
           <AppText variant="caption" color="muted" className="text-center">
             {formatCount(month.studiedDayCount, 'day')} studied

@@ -23,8 +23,9 @@ interface PermissionNoticeProps {
 function PermissionNotice({ isReminderOn, onRequest }: PermissionNoticeProps): ReactElement {
   const { crashReporter } = useServices();
   return (
-    <View aria-live="polite" className="px-4 pb-4">
+    <View className="px-4 pb-4">
       <Notice
+        isAnnounced
         icon="bell-slash"
         tone="warning"
         title="Notifications are off for Moasori"

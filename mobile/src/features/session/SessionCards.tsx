@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
+import { DoubleTapGuard } from '@/components/DoubleTapGuard';
 import { IconButton } from '@/components/IconButton';
 import { StudyHeader } from '@/components/StudyHeader';
 import { getWord } from '@/content/words';
@@ -65,12 +66,14 @@ export function SessionCards({ session }: { session: Session }): ReactElement {
         closeLabel="End session"
         onClose={hasActivity ? stopSession : navigateBack}
         action={
-          <IconButton
-            icon="rotate-left"
-            accessibilityLabel="Undo"
-            isDisabled={!session.undo}
-            onPress={undoAction}
-          />
+          <DoubleTapGuard>
+            <IconButton
+              icon="rotate-left"
+              accessibilityLabel="Undo"
+              isDisabled={!session.undo}
+              onPress={undoAction}
+            />
+          </DoubleTapGuard>
         }
       />
     ),

@@ -2,13 +2,15 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { loadLevel } from '@/content/words';
+import { createDailyTotals } from '@/domain/progress/dailyTotals';
 import type { Settings } from '@/domain/progress/settings';
+import { countRemainingItems } from '@/domain/session/sessionQueue';
 import { MINUTE_MS } from '@/domain/time/studyDay';
 import type { AppStores } from '@/stores/createStores';
 
 import { createFakeServices, type FakeServices } from '../../../test/fakes/createFakeServices';
 import { advanceTimers, pressButton, renderApp, seedLearner } from '../../../test/renderApp';
-import { passRevealedCard, revealCard } from '../../../test/sessionScreen';
+import { getCurrentWord, passRevealedCard, revealCard } from '../../../test/sessionScreen';
 import { completeSession, grantLifetime, launchStores, readSnapshot } from '../../../test/stores';
 
 interface SessionSetup {
@@ -85,6 +87,30 @@ describe('a card', () => {
   it('has neither romanization nor a peek in mode never', async () => {
     await openSession({ spelling: '사랑', settings: { romanizationMode: 'never' } });
     expect(screen.queryByText(/sarang|Peek/)).toBeNull();
+  });
+
+  it('moves on when another screen marks it known', async () => {
+    const { stores } = await openSession({ spelling: '고맙다' });
+    await revealCard();
+
+    act(() => stores.progressStore.getState().markWordsKnown([getCurrentWord(stores).id]));
+
+    expect(screen.getByText('커피')).toBeOnTheScreen();
+  });
+
+  it('keeps its romanization in mode always', async () => {
+    const services = createFakeServices();
+    const arrange = (stores: AppStores) => {
+      completeSession(stores, 'easy');
+      services.clock.advanceDays(10);
+    };
+    const { stores } = await openSession({
+      services,
+      arrange,
+      settings: { romanizationMode: 'always' },
+    });
+
+    expect(screen.getByText(getCurrentWord(stores).romanization)).toBeOnTheScreen();
   });
 });
 
@@ -187,4 +213,28 @@ it('suggests the course before the free session of a beginner', async () => {
   await pressButton('Finish the alphabet first');
 
   expect(getPathname()).toBe('/course');
+});
+
+it('starts a session with no new card from "Reviews only today"', async () => {
+  const services = createFakeServices();
+  await seedLearner(services, async (stores) => {
+    await grantLifetime(stores);
+    stores.progressStore.getState().updateSettings({ newPerDay: 50 });
+    completeSession(stores);
+  });
+  services.clock.advanceDays(2);
+  await seedLearner(services, ({ progressStore }) =>
+    progressStore.getState().changeProgress((_progress, now) => ({
+      dailyTotals: {
+        ...createDailyTotals(now.studyDay - 1),
+        reviewCount: 50,
+        reviewDurationMs: 15 * MINUTE_MS,
+      },
+    })),
+  );
+  const { stores } = await renderApp(services);
+
+  await pressButton(/^Reviews only today/);
+
+  expect(countRemainingItems(stores.sessionStore.getState().session!.queue)).toBe(50);
 });

@@ -107,7 +107,7 @@ export function SessionSummary({ session, onUndo }: SessionSummaryProps): ReactE
           <TextButton
             label="See plans"
             className="-mb-2 self-start"
-            onPress={() => router.push('/upgrade')}
+            onPress={() => router.navigate('/upgrade')}
           />
         </Notice>
       )}

@@ -8,6 +8,7 @@ import { Dialog } from '@/components/Dialog';
 import { IconButton } from '@/components/IconButton';
 import { Notice } from '@/components/Notice';
 import { Row } from '@/components/Row';
+import { useChangeAnnouncement } from '@/components/useAnnouncement';
 import { MAX_NEW_PER_DAY } from '@/domain/progress/settings';
 
 import { formatCount } from '../formatting/formatText';
@@ -32,6 +33,8 @@ export function DailyLimitRow({ newPerDay, paceMs, onChange }: DailyLimitRowProp
   const [isOpen, setIsOpen] = useState(false);
   const closeDialog = (): void => setIsOpen(false);
   const cost = describeDailyLimit(newPerDay, paceMs);
+  const limitLabel = `${formatCount(newPerDay, 'new word')} a day`;
+  useChangeAnnouncement(limitLabel);
 
   return (
     <>
@@ -51,8 +54,7 @@ export function DailyLimitRow({ newPerDay, paceMs, onChange }: DailyLimitRowProp
             onPress={() => onChange(newPerDay - 1)}
           />
           <AppText
-            aria-live="polite"
-            accessibilityLabel={`${formatCount(newPerDay, 'new word')} a day`}
+            accessibilityLabel={limitLabel}
             weight="heavy"
             size={48}
             className="w-20 text-center"

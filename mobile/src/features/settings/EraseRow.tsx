@@ -75,6 +75,7 @@ export function EraseRow(): ReactElement {
       >
         {step === 'failed' && (
           <Notice
+            isAnnounced
             tone="danger"
             icon="triangle-exclamation"
             title="Couldn’t erase"

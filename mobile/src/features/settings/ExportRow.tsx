@@ -62,6 +62,7 @@ export function ExportRow(): ReactElement {
       >
         {state.step === 'failed' && (
           <Notice
+            isAnnounced
             tone="danger"
             icon="triangle-exclamation"
             title="Couldn’t export"

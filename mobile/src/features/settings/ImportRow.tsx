@@ -1,9 +1,9 @@
-import { useEffect, useState, type ReactElement } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
 import { Dialog } from '@/components/Dialog';
 import { Row } from '@/components/Row';
+import { useAnnouncement } from '@/components/useAnnouncement';
 import type { Tone } from '@/theme/tones';
 
 import { describeFileProblem } from './describeFileProblem';
@@ -118,11 +118,7 @@ export function ImportRow(): ReactElement {
   const heading = getDialogHeading(flow.state);
   const announcement = heading.title === TITLE ? undefined : `${heading.title} ${heading.message}`;
 
-  useEffect(() => {
-    if (announcement) {
-      AccessibilityInfo.announceForAccessibility(announcement);
-    }
-  }, [announcement]);
+  useAnnouncement(announcement);
 
   function dismissDialog(): void {
     if (!['picking', 'validating', 'writing'].includes(flow.state.step)) {

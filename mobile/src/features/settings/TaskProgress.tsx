@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { ProgressBar } from '@/components/ProgressBar';
+import { useAnnouncement } from '@/components/useAnnouncement';
 
 interface TaskProgressProps {
   label: string;
@@ -11,10 +12,11 @@ interface TaskProgressProps {
 }
 
 export function TaskProgress({ label, fraction }: TaskProgressProps): ReactElement {
+  useAnnouncement(label);
   return (
     <View className="gap-3 py-6">
       <ProgressBar fraction={fraction} accessibilityLabel={label} tone="brand" />
-      <AppText aria-live="polite" weight="bold" color="muted" className="text-center">
+      <AppText weight="bold" color="muted" className="text-center">
         {label}
       </AppText>
     </View>

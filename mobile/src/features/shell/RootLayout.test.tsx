@@ -1,4 +1,6 @@
 import { screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { AccessibilityInfo } from 'react-native';
 
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import {
@@ -33,6 +35,14 @@ describe('Welcome', () => {
 
     expect(getPathname()).toBe('/');
     expect(getProgress(stores).settings.courseSkipped).toBe(true);
+  });
+
+  it('leaves nothing behind Home when a link opened it', async () => {
+    await renderApp(await createServicesAfterSession(), '/welcome');
+
+    await pressButton('I can already read');
+
+    expect(router.canGoBack()).toBe(false);
   });
 });
 
@@ -108,6 +118,9 @@ describe('storage', () => {
     await renderApp(services);
 
     expect(screen.getByText('Some saved data was damaged')).toBeOnTheScreen();
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      expect.stringContaining('Some saved data was damaged'),
+    );
   });
 });
 

@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 import { AppText } from '@/components/AppText';
 import { Panel } from '@/components/Panel';
 import { TextButton } from '@/components/TextButton';
+import { useAnnouncement } from '@/components/useAnnouncement';
 import { useStores } from '@/stores/AppContext';
 import { TONES, type Tone } from '@/theme/tones';
 
@@ -25,9 +26,10 @@ function AlertBanner({
   onAction,
 }: AlertBannerProps): ReactElement {
   const { textColor } = TONES[tone];
+  useAnnouncement(`${title}. ${message}`);
   return (
     <Panel tone={tone} className="flex-row items-center gap-3 px-4 py-2.5">
-      <View accessible role="alert" aria-live="assertive" className="flex-1">
+      <View accessible role="alert" className="flex-1">
         <AppText weight="heavy" color={textColor} maxFontSizeMultiplier={1.3}>
           {title}
         </AppText>

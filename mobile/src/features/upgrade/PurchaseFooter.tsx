@@ -1,10 +1,10 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { type ReactElement } from 'react';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Footer } from '@/components/Footer';
 import { Notice } from '@/components/Notice';
+import { useAnnouncement } from '@/components/useAnnouncement';
 import type { Product } from '@/domain/entitlement/entitlement';
 
 import { PRODUCT_TEXTS } from './productTexts';
@@ -56,11 +56,7 @@ export function PurchaseFooter(props: PurchaseFooterProps): ReactElement {
   // When the prices failed to load, the same words already stand in their place.
   const isNoticeRepeated = notice === UNAVAILABLE_NOTICE && onReloadOffers !== undefined;
 
-  useEffect(() => {
-    if (notice) {
-      AccessibilityInfo.announceForAccessibility(`${notice.title}. ${notice.message}`);
-    }
-  }, [notice]);
+  useAnnouncement(notice ? `${notice.title}. ${notice.message}` : undefined);
 
   return (
     <Footer>

@@ -22,7 +22,7 @@ export function WelcomeScreen(): ReactElement {
 
   function leaveWelcome(courseSkipped: boolean): void {
     progressStore.getState().updateSettings({ hasSeenWelcome: true, courseSkipped });
-    router.replace(courseSkipped ? '/' : '/course');
+    router.dismissTo(courseSkipped ? '/' : '/course');
   }
 
   return (

@@ -1,10 +1,11 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { type ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { TextButton } from '@/components/TextButton';
+import { useAnnouncement } from '@/components/useAnnouncement';
 
 import { formatCount } from '../formatting/formatText';
 
@@ -17,9 +18,7 @@ interface UndoBarProps {
 /** Confirms that words were marked as known. It has no timeout, so that there is time to check. */
 export function UndoBar({ wordCount, onUndo, onDismiss }: UndoBarProps): ReactElement {
   const message = `${formatCount(wordCount, 'word')} marked as known`;
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
 
   return (
     <View className="flex-row items-center gap-2 rounded-tile border-2 border-success bg-success-tint pl-3.5">

@@ -2,9 +2,11 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { DoubleTapGuard } from '@/components/DoubleTapGuard';
 import { Screen } from '@/components/Screen';
 import { TextButton } from '@/components/TextButton';
 import { TitleHeader } from '@/components/TitleHeader';
+import { useChangeAnnouncement } from '@/components/useAnnouncement';
 import { EMPTY_FILTER, filterWords, getWordState } from '@/domain/search/filterWords';
 import { formatCount } from '@/features/formatting/formatText';
 import { useProgress } from '@/stores/useProgress';
@@ -28,6 +30,8 @@ export function WordsScreen(): ReactElement {
   const selection = useSelection();
   const { selectedIds, selectWords, endSelection } = selection;
   const { restorableCards, markKnown, undoMarking, dismissMarking } = useKnownMarking(cards);
+  const countLabel = isLoading ? 'Loading words…' : formatCount(words.length, 'word');
+  useChangeAnnouncement(countLabel);
 
   function renderFooter(): ReactElement | null {
     if (selectedIds) {
@@ -49,13 +53,15 @@ export function WordsScreen(): ReactElement {
       );
     }
     return restorableCards.length > 0 ? (
-      <View className="px-5 py-2">
-        <UndoBar
-          wordCount={restorableCards.length}
-          onUndo={undoMarking}
-          onDismiss={dismissMarking}
-        />
-      </View>
+      <DoubleTapGuard>
+        <View className="px-5 py-2">
+          <UndoBar
+            wordCount={restorableCards.length}
+            onUndo={undoMarking}
+            onDismiss={dismissMarking}
+          />
+        </View>
+      </DoubleTapGuard>
     ) : null;
   }
 
@@ -69,8 +75,8 @@ export function WordsScreen(): ReactElement {
     <>
       <WordFilters filter={filter} onChange={setFilter} />
       {words.length > 0 && (
-        <AppText aria-live="polite" variant="caption" color="muted" className="px-6 pb-2">
-          {isLoading ? 'Loading words…' : formatCount(words.length, 'word')}
+        <AppText variant="caption" color="muted" className="px-6 pb-2">
+          {countLabel}
         </AppText>
       )}
     </>

@@ -1,9 +1,10 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, ActivityIndicator, View } from 'react-native';
+import { type ReactElement } from 'react';
+import { ActivityIndicator, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { RaisedPressable } from '@/components/RaisedPressable';
+import { useAnnouncement } from '@/components/useAnnouncement';
 import { TONES } from '@/theme/tones';
 import { useColors } from '@/theme/useColors';
 
@@ -39,11 +40,7 @@ export function LookupButton({ status, onPress }: LookupButtonProps): ReactEleme
   const colors = useColors();
   const { faceClassName, color, icon, caption } = APPEARANCES[status];
 
-  useEffect(() => {
-    if (status === 'failed') {
-      AccessibilityInfo.announceForAccessibility(caption);
-    }
-  }, [status, caption]);
+  useAnnouncement(status === 'failed' ? caption : undefined);
 
   return (
     <RaisedPressable

@@ -1,11 +1,11 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { loadLevel } from '@/content/words';
 import type { Grade } from '@/domain/scheduling/card';
 import type { AppStores } from '@/stores/createStores';
 
 import { createFakeServices } from '../../../../test/fakes/createFakeServices';
-import { advanceTimers, renderApp, seedLearner } from '../../../../test/renderApp';
+import { advanceTimers, pressElement, renderApp, seedLearner } from '../../../../test/renderApp';
 import {
   getWordCard,
   gradeCurrentCard,
@@ -106,6 +106,15 @@ describe('actions', () => {
     await pressControls('Mark as known', 'Undo');
 
     expect(screen.getByText('Due on Mar 9, 2027')).toBeOnTheScreen();
+  });
+
+  it('does not unmark a word on the second tap of a double tap', async () => {
+    const { stores } = await openWord(FIRST_WORD.id);
+
+    await pressElement(screen.getByLabelText('Mark as known'));
+    fireEvent.press(screen.getByLabelText('Unmark as known'));
+
+    expect(getWordCard(stores, FIRST_WORD.id).state).toBe('known');
   });
 
   it('changes nothing when a reset is declined', async () => {

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
+import { DoubleTapGuard } from '@/components/DoubleTapGuard';
 import { Footer } from '@/components/Footer';
 import { Screen } from '@/components/Screen';
 import { TitleHeader } from '@/components/TitleHeader';
@@ -35,14 +36,16 @@ function WordDetail({ word }: { word: Word }): ReactElement {
   useStopAudioOnBlur();
   useWordQueryReset();
 
+  // Unmarking makes a card new, so a second tap would discard its schedule; an undo restores it.
+  const canUndo = restorableCards.some(isScheduled);
+
   function renderAction(): ReactElement {
     if (card.state !== 'known') {
       return (
         <Button icon="check-double" label="Mark as known" onPress={() => markKnown([word.id])} />
       );
     }
-    // Unmarking makes a card new, so a second tap would discard its schedule; an undo restores it.
-    if (restorableCards.some(isScheduled)) {
+    if (canUndo) {
       return <UndoBar wordCount={1} onUndo={undoMarking} onDismiss={dismissMarking} />;
     }
     const unmarkWord = (): void => progressStore.getState().resetWord(word.id);
@@ -53,7 +56,11 @@ function WordDetail({ word }: { word: Word }): ReactElement {
   return (
     <Screen
       header={<TitleHeader title="Word" onBack={navigateBack} action={stateBadge} />}
-      footer={<Footer>{renderAction()}</Footer>}
+      footer={
+        <DoubleTapGuard key={`${card.state} ${canUndo}`}>
+          <Footer>{renderAction()}</Footer>
+        </DoubleTapGuard>
+      }
     >
       <WordPanel word={word} />
       <MoreDefinitions wordId={word.id} />
