@@ -6,6 +6,9 @@ import { groupByChunk, validateRows, type Row, type Table } from './table';
 /** The new row for an id, or null to delete it. */
 export type RowChange = [id: number, row: Row | null];
 
+/** This many rows are parsed, validated and decoded within a frame. */
+const ROWS_PER_TASK = 1_500;
+
 /** Reads one generation of keys, and prepares writes to it. */
 export class Generation {
   constructor(
@@ -36,6 +39,20 @@ export class Generation {
     const keys = chunkIndexes.map((chunkIndex) => this.getChunkKey(table, chunkIndex));
     const chunks = await this.storage.readValues(keys, (data) => validateRows(table, data));
     return chunks.map((rows) => rows ?? []);
+  }
+
+  /** Reads all of `table` in ascending order. Each batch is one read, and so a task of its own. */
+  async readTable(
+    table: Table<unknown>,
+    keys: readonly string[],
+    visitChunk: (rows: Row[]) => void,
+  ): Promise<void> {
+    const chunkIndexes = this.listChunkIndexes(table, keys);
+    const batchSize = Math.floor(ROWS_PER_TASK / table.chunkSize);
+    for (let start = 0; start < chunkIndexes.length; start += batchSize) {
+      const chunks = await this.readChunks(table, chunkIndexes.slice(start, start + batchSize));
+      chunks.forEach(visitChunk);
+    }
   }
 
   prepareChunkWrite(table: Table<unknown>, chunkIndex: number, rows: readonly Row[]): Write {

@@ -34,8 +34,11 @@ export class JournaledStorage {
     this.unappliedWrites = new Map(writes);
   }
 
-  async listKeys(): Promise<string[]> {
+  async listKeys(): Promise<readonly string[]> {
     const storedKeys = await this.backend.getAllKeys();
+    if (this.unappliedWrites.size === 0) {
+      return storedKeys;
+    }
     const addedKeys = [...this.unappliedWrites].filter(([, value]) => value !== null);
     return storedKeys
       .filter((key) => !this.unappliedWrites.has(key))

@@ -1,9 +1,10 @@
 import { hasActivity } from '@/domain/progress/dailyTotals';
 import { needsRecord, type ProgressChange } from '@/domain/progress/progress';
+import type { Card } from '@/domain/scheduling/card';
 
 import type { Generation, RowChange } from './Generation';
 import type { Write } from './JournaledStorage';
-import { findRowError, groupByChunk, type Table } from './table';
+import { findRowsError, groupByChunk, type Row, type Table } from './table';
 import { cardTable, dailyTotalsTable, reviewTable, sessionTable } from './tables';
 
 const RECORD_NAMES = ['course', 'settings', 'counters'] as const;
@@ -15,7 +16,8 @@ const MAX_CARD_CHUNKS_PER_TRANSACTION = 48;
 export function splitChange({ cards = [], ...rest }: ProgressChange): ProgressChange[] {
   const chunks = [...groupByChunk(cardTable, cards, (card) => Number(card.wordId)).values()];
   const takeCards = (): ProgressChange => ({
-    cards: chunks.splice(0, MAX_CARD_CHUNKS_PER_TRANSACTION).flat(),
+    // `concat` copies whole arrays natively, where `flat` visits each element.
+    cards: ([] as Card[]).concat(...chunks.splice(0, MAX_CARD_CHUNKS_PER_TRANSACTION)),
   });
   const changes = [{ ...rest, ...takeCards() }];
   while (chunks.length > 0) {
@@ -24,32 +26,41 @@ export function splitChange({ cards = [], ...rest }: ProgressChange): ProgressCh
   return changes;
 }
 
-function toRowChange<Item>(table: Table<Item>, item: Item, isStored: boolean): RowChange {
-  const row = table.encodeRow(item);
+function toRowChanges<Item>(
+  table: Table<Item>,
+  items: readonly Item[],
+  isStored: (item: Item) => boolean,
+): [Table<unknown>, RowChange[]] {
+  const storedRows: Row[] = [];
+  const rowChanges = items.map((item): RowChange => {
+    const row = table.encodeRow(item);
+    if (!isStored(item)) {
+      return [row[0], null];
+    }
+    storedRows.push(row);
+    return [row[0], row];
+  });
   // Storing a row that fails validation would make its whole chunk unreadable.
-  const rowError = isStored ? findRowError(table, row) : undefined;
+  const rowError = findRowsError(table, storedRows);
   if (rowError) {
     throw new RangeError(`Invalid row in table "${table.name}": ${rowError}.`);
   }
-  return [row[0], isStored ? row : null];
+  return [table, rowChanges];
 }
 
 function listRowChanges(change: ProgressChange): [Table<unknown>, RowChange[]][] {
   const { cards = [], dailyTotals, addedReview, removedReviewId, session } = change;
-  const rowChanges: [Table<unknown>, RowChange[]][] = [
-    [cardTable, cards.map((card) => toRowChange(cardTable, card, needsRecord(card)))],
-  ];
+  const rowChanges = [toRowChanges(cardTable, cards, needsRecord)];
   if (dailyTotals) {
-    const rowChange = toRowChange(dailyTotalsTable, dailyTotals, hasActivity(dailyTotals));
-    rowChanges.push([dailyTotalsTable, [rowChange]]);
+    rowChanges.push(toRowChanges(dailyTotalsTable, [dailyTotals], hasActivity));
   }
   if (addedReview) {
-    rowChanges.push([reviewTable, [toRowChange(reviewTable, addedReview, true)]]);
+    rowChanges.push(toRowChanges(reviewTable, [addedReview], () => true));
   } else if (removedReviewId !== undefined) {
     rowChanges.push([reviewTable, [[Number(removedReviewId), null]]]);
   }
   if (session) {
-    rowChanges.push([sessionTable, [toRowChange(sessionTable, session, session.reviews > 0)]]);
+    rowChanges.push(toRowChanges(sessionTable, [session], ({ reviews }) => reviews > 0));
   }
   return rowChanges;
 }

@@ -1,4 +1,4 @@
-import type { CompletionListener, ProgressSnapshot } from './snapshot';
+import { countRows, type CompletionListener, type ProgressSnapshot } from './snapshot';
 import { TABLE_NAMES, type TableName } from './tables';
 
 export const PROGRESS_FILE_FORMAT = 'moasori-progress';
@@ -25,7 +25,7 @@ export async function visitTableSlices(
   visitSlice: (name: TableName, startIndex: number, endIndex: number) => void,
   onProgress?: CompletionListener,
 ): Promise<void> {
-  const totalRowCount = TABLE_NAMES.reduce((sum, name) => sum + tables[name].length, 0);
+  const totalRowCount = countRows(tables);
   let visitedRowCount = 0;
   for (const name of TABLE_NAMES) {
     const rowCount = tables[name].length;
@@ -56,8 +56,10 @@ export async function serializeProgressFile(
   };
   await visitTableSlices(
     snapshot,
-    (name, startIndex, endIndex) =>
-      slices[name].push(serializeMembers(snapshot[name].slice(startIndex, endIndex))),
+    (name, startIndex, endIndex) => {
+      const separator = startIndex === 0 ? '' : ',';
+      slices[name].push(separator, serializeMembers(snapshot[name].slice(startIndex, endIndex)));
+    },
     onProgress,
   );
   const header = serializeMembers({
@@ -67,6 +69,7 @@ export async function serializeProgressFile(
     settings: snapshot.settings,
     course: snapshot.course,
   });
-  const tables = TABLE_NAMES.map((name) => `"${name}":[${slices[name].join(',')}]`);
-  return `{${header},\n${tables.join(',\n')}}\n`;
+  const tableParts = TABLE_NAMES.flatMap((name) => [`,\n"${name}":[`, ...slices[name], ']']);
+  // A single join copies the megabytes of text only once.
+  return [`{${header}`, ...tableParts, '}\n'].join('');
 }

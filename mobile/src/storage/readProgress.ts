@@ -1,4 +1,5 @@
 import { EMPTY_COURSE_PROGRESS, type CourseProgress } from '@/domain/course/lessonProgress';
+import type { DailyTotals } from '@/domain/progress/dailyTotals';
 import { createCardTable, type IdCounters, type Progress } from '@/domain/progress/progress';
 import { DEFAULT_SETTINGS, type Settings } from '@/domain/progress/settings';
 import type { Card, ReviewLog } from '@/domain/scheduling/card';
@@ -38,17 +39,18 @@ export async function readProgress(
   keys: readonly string[],
 ): Promise<Progress> {
   const cards = createCardTable();
-  const cardChunkIndexes = generation.listChunkIndexes(cardTable, keys);
-  for (const rows of await generation.readChunks(cardTable, cardChunkIndexes)) {
-    for (const row of rows) {
+  await generation.readTable(cardTable, keys, (rows) =>
+    rows.forEach((row) => {
       cards[row[0]] = cardTable.decodeRow(row);
-    }
-  }
-  const dayChunkIndexes = generation.listChunkIndexes(dailyTotalsTable, keys);
-  const dayChunks = await generation.readChunks(dailyTotalsTable, dayChunkIndexes);
+    }),
+  );
+  const dailyTotals: DailyTotals[] = [];
+  await generation.readTable(dailyTotalsTable, keys, (rows) =>
+    dailyTotals.push(...rows.map(dailyTotalsTable.decodeRow)),
+  );
   return {
     cards,
-    dailyTotals: dayChunks.flat().map(dailyTotalsTable.decodeRow),
+    dailyTotals,
     course: await readCourse(generation),
     settings: await readSettings(generation),
     counters: await readCounters(generation, keys),

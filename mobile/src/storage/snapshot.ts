@@ -5,7 +5,7 @@ import type { Settings } from '@/domain/progress/settings';
 import type { Generation } from './Generation';
 import type { JournaledStorage } from './JournaledStorage';
 import { readCourse, readSettings } from './readProgress';
-import { groupByChunk, type Row } from './table';
+import { getChunkIndex, groupByChunk, type Row, type Table } from './table';
 import { cardTable, TABLE_NAMES, TABLES, type TableName } from './tables';
 
 /** About 50 KB, which is parsed or serialized within a frame. */
@@ -23,6 +23,10 @@ export type CompletionListener = (fraction: number) => void;
 export function createEmptySnapshot(settings: Settings): ProgressSnapshot {
   const course = EMPTY_COURSE_PROGRESS;
   return { settings, course, cards: [], reviews: [], dailyTotals: [], sessions: [] };
+}
+
+export function countRows(tables: Record<TableName, readonly unknown[]>): number {
+  return TABLE_NAMES.reduce((sum, name) => sum + tables[name].length, 0);
 }
 
 function splitIntoBatches<Item>(items: readonly Item[]): Item[][] {
@@ -53,10 +57,23 @@ export async function readSnapshot(
   return snapshot;
 }
 
+/** Yields consecutive parts of the ascending `rows`, each of up to `CHUNKS_PER_BATCH` whole chunks. */
+function* iterateRowBatches(table: Table<unknown>, rows: readonly Row[]): Generator<Row[]> {
+  const maxRowCount = CHUNKS_PER_BATCH * table.chunkSize;
+  for (let startIndex = 0; startIndex < rows.length;) {
+    const candidates = rows.slice(startIndex, startIndex + maxRowCount);
+    const endId = getChunkIndex(table, (candidates[0] as Row)[0]) * table.chunkSize + maxRowCount;
+    const batch = candidates.slice(0, candidates.findLastIndex((row) => row[0] < endId) + 1);
+    yield batch;
+    startIndex += batch.length;
+  }
+}
+
 /** A card may refer to a review that a corrupt chunk took with it; that id is not reused. */
 function getCounters(snapshot: ProgressSnapshot): IdCounters {
+  const columnIndex = cardTable.columns.findIndex(({ name }) => name === 'lastReviewId');
   const lastReviewId = snapshot.cards.reduce(
-    (maximum, row) => Math.max(maximum, Number(cardTable.decodeRow(row).lastReviewId ?? -1)),
+    (maximum, row) => Math.max(maximum, row[columnIndex] ?? -1),
     snapshot.reviews.at(-1)?.[0] ?? -1,
   );
   const lastSessionId = snapshot.sessions.at(-1)?.[0] ?? -1;
@@ -70,20 +87,19 @@ export async function writeSnapshot(
   snapshot: ProgressSnapshot,
   onProgress?: CompletionListener,
 ): Promise<void> {
-  const batches = splitIntoBatches(
-    TABLE_NAMES.flatMap((name) =>
-      [...groupByChunk(TABLES[name], snapshot[name], (row) => row[0])].map(
-        ([chunkIndex, rows]) => ({ table: TABLES[name], chunkIndex, rows }),
-      ),
-    ),
-  );
-  for (const [index, chunks] of batches.entries()) {
-    await storage.writeUnjournaled(
-      chunks.map(({ table, chunkIndex, rows }) =>
-        generation.prepareChunkWrite(table, chunkIndex, rows),
-      ),
-    );
-    onProgress?.((index + 1) / batches.length);
+  const totalRowCount = countRows(snapshot);
+  let writtenRowCount = 0;
+  for (const name of TABLE_NAMES) {
+    const table = TABLES[name];
+    for (const rows of iterateRowBatches(table, snapshot[name])) {
+      await storage.writeUnjournaled(
+        [...groupByChunk(table, rows, (row) => row[0])].map(([chunkIndex, chunkRows]) =>
+          generation.prepareChunkWrite(table, chunkIndex, chunkRows),
+        ),
+      );
+      writtenRowCount += rows.length;
+      onProgress?.(writtenRowCount / totalRowCount);
+    }
   }
   await storage.writeUnjournaled([
     generation.prepareRecordWrite('course', snapshot.course),

@@ -20,32 +20,47 @@ export interface Table<Item> {
   decodeRow(row: Row): Item;
 }
 
-/**
- * Returns why `row` is invalid, or undefined. Zod is not used here: tables hold hundreds of
- * thousands of rows, and are checked on an interpreter at start-up and on import.
- */
-export function findRowError(table: Table<unknown>, row: unknown): string | undefined {
-  const { columns } = table;
-  if (!Array.isArray(row) || row.length !== columns.length) {
-    return `expected ${columns.length} values`;
-  }
-  for (let index = 0; index < row.length; index += 1) {
-    const value: unknown = row[index];
-    const column = columns[index] as Column;
-    const isValid =
-      typeof value === 'number'
-        ? value >= column.min && value <= column.max && (value % 1 === 0 || column.allowsFraction)
-        : value === null && column.allowsNull;
-    if (!isValid) {
-      return `${column.name} is out of range`;
+function isColumnValid(rows: readonly Row[], columnIndex: number, column: Column): boolean {
+  const { min, max, allowsNull } = column;
+  const isNumber = column.allowsFraction ? Number.isFinite : Number.isInteger;
+  for (let rowIndex = 0, rowCount = rows.length; rowIndex < rowCount; rowIndex += 1) {
+    const value = (rows[rowIndex] as Row)[columnIndex] as number;
+    if (isNumber(value) ? value < min || value > max : value !== null || !allowsNull) {
+      return false;
     }
   }
-  return table.findConflict?.(row as unknown as Row);
+  return true;
+}
+
+/**
+ * Returns why one of `values` is not a valid row, or undefined. Tables hold hundreds of thousands
+ * of rows and are checked on an interpreter, so this does not use Zod, and goes column by column
+ * to read each column's limits once.
+ */
+export function findRowsError(
+  table: Table<unknown>,
+  values: readonly unknown[],
+): string | undefined {
+  const { columns, findConflict } = table;
+  const columnCount = columns.length;
+  if (!values.every((value) => Array.isArray(value) && value.length === columnCount)) {
+    return `expected ${columnCount} values`;
+  }
+  const rows = values as readonly Row[];
+  const invalidColumn = columns.find((column, index) => !isColumnValid(rows, index, column));
+  if (invalidColumn) {
+    return `${invalidColumn.name} is out of range`;
+  }
+  const conflictingRow = findConflict && rows.find(findConflict);
+  return conflictingRow && findConflict(conflictingRow);
+}
+
+export function findRowError(table: Table<unknown>, row: unknown): string | undefined {
+  return findRowsError(table, [row]);
 }
 
 export function validateRows(table: Table<unknown>, data: unknown): Row[] | undefined {
-  const isValid = Array.isArray(data) && data.every((row) => !findRowError(table, row));
-  return isValid ? data : undefined;
+  return Array.isArray(data) && !findRowsError(table, data) ? data : undefined;
 }
 
 export function getChunkIndex(table: Table<unknown>, id: number): number {
@@ -59,7 +74,7 @@ export function groupByChunk<Item>(
   getId: (item: Item) => number,
 ): Map<number, Item[]> {
   const chunks = new Map<number, Item[]>();
-  for (const item of items) {
+  items.forEach((item) => {
     const chunkIndex = getChunkIndex(table, getId(item));
     const chunk = chunks.get(chunkIndex);
     if (chunk) {
@@ -67,6 +82,6 @@ export function groupByChunk<Item>(
     } else {
       chunks.set(chunkIndex, [item]);
     }
-  }
+  });
   return chunks;
 }

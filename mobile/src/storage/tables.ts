@@ -49,11 +49,11 @@ export const cardTable: Table<Card> = {
     { name: 'lastReviewId', ...COUNT, allowsNull: true },
   ],
   findConflict(row) {
+    if ((row[2] as number) >= MIN_STABILITY) {
+      return undefined;
+    }
     const state = CARD_STATES[row[1] as number];
-    const lacksStability = (row[2] as number) < MIN_STABILITY;
-    return lacksStability && state !== 'new' && state !== 'known'
-      ? 'a scheduled card has no stability'
-      : undefined;
+    return state === 'new' || state === 'known' ? undefined : 'a scheduled card has no stability';
   },
   encodeRow: (card) => [
     Number(card.wordId),
@@ -71,7 +71,7 @@ export const cardTable: Table<Card> = {
     card.lastReviewId === null ? null : Number(card.lastReviewId),
   ],
   decodeRow: (row) => ({
-    wordId: String(row[0]),
+    wordId: `${row[0]}`,
     state: CARD_STATES[row[1] as number] as CardState,
     stability: row[2] as number,
     difficulty: row[3] as number,
@@ -83,7 +83,7 @@ export const cardTable: Table<Card> = {
     romanizationVisible: row[9] === 1,
     learningStepIndex: row[10] as number,
     consecutiveSuccessCount: row[11] as number,
-    lastReviewId: row[12] === null ? null : String(row[12]),
+    lastReviewId: row[12] === null ? null : `${row[12]}`,
   }),
 };
 
