@@ -83,9 +83,9 @@ export function needsRecord(card: Card): boolean {
 
 function replaceCards(cards: CardTable, changedCards: readonly Card[]): CardTable {
   const nextCards = cards.slice();
-  for (const card of changedCards) {
+  changedCards.forEach((card) => {
     nextCards[Number(card.wordId)] = needsRecord(card) ? card : undefined;
-  }
+  });
   return nextCards;
 }
 

@@ -4,12 +4,17 @@ import type { StudyDay } from '../time/studyDay';
 import { TOPIK_LEVELS, type TopikLevel } from '../words/word';
 import { WORD_ID_RANGES } from '../words/wordIds';
 
+export interface OpenLevel {
+  level: TopikLevel;
+  newWordCount: number;
+}
+
 export function isWordNew(cards: CardTable, listNumber: number): boolean {
   const card = cards[listNumber];
   return card === undefined || card.state === 'new';
 }
 
-export function countNewWords(cards: CardTable, level: TopikLevel): number {
+function countNewWords(cards: CardTable, level: TopikLevel): number {
   const { first, last } = WORD_ID_RANGES[level];
   let newWordCount = 0;
   for (let listNumber = first; listNumber <= last; listNumber += 1) {
@@ -20,11 +25,12 @@ export function countNewWords(cards: CardTable, level: TopikLevel): number {
   return newWordCount;
 }
 
-/** Yields the levels, from the starting level upward, that still have a new word. */
-export function* iterateOpenLevels(progress: Progress): Generator<TopikLevel> {
+/** Yields each level, from the starting level upward, that still has a new word. */
+export function* iterateOpenLevels({ cards, settings }: Progress): Generator<OpenLevel> {
   for (const level of TOPIK_LEVELS) {
-    if (level >= progress.settings.startLevel && countNewWords(progress.cards, level) > 0) {
-      yield level;
+    const newWordCount = level >= settings.startLevel ? countNewWords(cards, level) : 0;
+    if (newWordCount > 0) {
+      yield { level, newWordCount };
     }
   }
 }

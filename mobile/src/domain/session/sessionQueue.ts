@@ -43,7 +43,7 @@ export function listNewItems(
     return items;
   }
   const queuedWordIds = new Set(queuedItems.map((item) => item.wordId));
-  for (const level of iterateOpenLevels(progress)) {
+  for (const { level } of iterateOpenLevels(progress)) {
     for (const [index, word] of loadLevel(level).entries()) {
       if (isWordNew(progress.cards, Number(word.id)) && !queuedWordIds.has(word.id)) {
         const isBuild = isBuildEligible(word) && (index + 1) % BUILD_PERIOD === 0;

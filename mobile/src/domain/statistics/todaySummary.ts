@@ -1,6 +1,6 @@
 import type { Progress } from '../progress/progress';
 import { filterDueCards } from '../scheduling/dueCards';
-import { countNewWords, getNewCardAllowance, iterateOpenLevels } from '../scheduling/newCards';
+import { getNewCardAllowance, iterateOpenLevels, type OpenLevel } from '../scheduling/newCards';
 import type { Moment } from '../time/studyDay';
 import type { TopikLevel } from '../words/word';
 import { getLevelWordCount } from '../words/wordIds';
@@ -28,17 +28,17 @@ export interface TodaySummary {
 /** Computes Home's figures from the cards alone, so it loads no word list. */
 export function getTodaySummary(progress: Progress, now: Moment): TodaySummary {
   const allowance = getNewCardAllowance(progress, now.studyDay);
-  let firstOpenLevel: TopikLevel | undefined;
+  let firstOpenLevel: OpenLevel | undefined;
   let newWordCount = 0;
-  for (const level of iterateOpenLevels(progress)) {
-    firstOpenLevel ??= level;
-    newWordCount += countNewWords(progress.cards, level);
+  for (const openLevel of iterateOpenLevels(progress)) {
+    firstOpenLevel ??= openLevel;
+    newWordCount += openLevel.newWordCount;
     if (newWordCount >= allowance) {
       break;
     }
   }
 
-  const currentLevel = firstOpenLevel ?? 6;
+  const currentLevel = firstOpenLevel?.level ?? 6;
   const dueCount = filterDueCards(progress.cards, now.timestamp).length;
   const newCount = Math.min(allowance, newWordCount);
   const paceMs = getReviewPaceMs(progress.dailyTotals);
@@ -51,7 +51,7 @@ export function getTodaySummary(progress: Progress, now: Moment): TodaySummary {
     shouldOfferReviewsOnly: dueCount > 0 && newCount > 0 && estimatedMinutes >= LONG_DAY_MINUTES,
     streakDayCount: getCurrentStreak(progress.dailyTotals, now.studyDay),
     currentLevel,
-    startedWordCount: getLevelWordCount(currentLevel) - countNewWords(progress.cards, currentLevel),
+    startedWordCount: getLevelWordCount(currentLevel) - (firstOpenLevel?.newWordCount ?? 0),
     isListFinished: firstOpenLevel === undefined,
   };
 }
