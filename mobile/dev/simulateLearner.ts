@@ -11,7 +11,7 @@ import {
 import { recordLessonAttempt } from '@/domain/progress/recordLessonAttempt';
 import { DEFAULT_SETTINGS } from '@/domain/progress/settings';
 import { createSeededRandom, type RandomSource } from '@/domain/random';
-import { isInLearningStep, type Card, type Grade } from '@/domain/scheduling/card';
+import { isInLearningStep, type Card, type Grade, type ReviewKind } from '@/domain/scheduling/card';
 import { recordGrade } from '@/domain/scheduling/recordGrade';
 import { listDueItems, listNewItems, type QueueItem } from '@/domain/session/sessionQueue';
 import {
@@ -33,8 +33,8 @@ const ANSWER_DURATION_RANGE_MS = 6000;
 /** Cumulative probabilities. Again takes 10%, which matches the scheduler's target retention. */
 const GRADE_THRESHOLDS: [threshold: number, grade: Grade][] = [
   [0.1, 'again'],
-  [0.18, 'hard'],
-  [0.93, 'good'],
+  [0.25, 'hard'],
+  [0.95, 'good'],
 ];
 
 export interface LearnerOptions {
@@ -58,7 +58,7 @@ interface Simulation {
   random: RandomSource;
 }
 
-function pickGrade({ kind }: QueueItem, random: RandomSource): Grade {
+export function pickGrade(kind: ReviewKind, random: RandomSource): Grade {
   const sample = random();
   const grade = GRADE_THRESHOLDS.find(([threshold]) => sample < threshold)?.[1] ?? 'easy';
   return kind === 'build' && grade !== 'again' ? 'good' : grade;
@@ -77,7 +77,7 @@ function simulateAnswer({ progress, snapshot, now, random }: Simulation, item: Q
   const durationMs = MIN_ANSWER_DURATION_MS + Math.floor(random() * ANSWER_DURATION_RANGE_MS);
   now.timestamp += durationMs;
   const { wordId, kind } = item;
-  const answer = { wordId, kind, grade: pickGrade(item, random), durationMs };
+  const answer = { wordId, kind, grade: pickGrade(kind, random), durationMs };
   const change = recordGrade(progress, answer, now);
   progress.cards[Number(wordId)] = change.cards[0];
   progress.dailyTotals = [change.dailyTotals];
