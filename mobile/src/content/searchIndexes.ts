@@ -11,30 +11,27 @@ export function getSearchIndexes(): readonly SearchIndex[] {
 }
 
 /**
- * Builds the missing indexes and calls `onChange` after each. On Hermes, loading a level and
- * indexing it each take up to a frame, so each runs in its own task. Returns the canceller.
+ * Builds the missing indexes and calls `onChange` after each. Indexing a level takes most of a
+ * frame, so it has a task of its own; the render that `onChange` causes shares the next level's
+ * load. Returns the canceller.
  */
 export function preloadSearchIndexes(onChange: () => void): () => void {
-  let timer: ReturnType<typeof setTimeout> | undefined;
+  let timer = setTimeout(loadNextLevel);
 
-  function scheduleNextLevel(): void {
+  function loadNextLevel(): void {
     const level = TOPIK_LEVELS[searchIndexes.length];
-    if (level === undefined) {
-      return;
-    }
-    timer = setTimeout(() => {
+    if (level !== undefined) {
       const words = loadLevel(level);
       timer = setTimeout(() => {
-        // A concurrent caller can have indexed `level` since it was scheduled.
+        // A concurrent caller can have indexed `level` since it was loaded.
         if (searchIndexes.length < level) {
           searchIndexes = [...searchIndexes, createSearchIndex(words)];
         }
-        onChange();
-        scheduleNextLevel();
+        timer = setTimeout(loadNextLevel);
       });
-    });
+    }
+    onChange();
   }
 
-  scheduleNextLevel();
   return () => clearTimeout(timer);
 }

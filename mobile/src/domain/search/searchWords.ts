@@ -20,6 +20,14 @@ const FIELD_RANKS = { spelling: 0, initials: 0, english: 0, spokenForm: 1, roman
 const FIELD_RANK_COUNT = 2;
 const NO_MATCH_RANK = MATCH_KIND_COUNT * FIELD_RANK_COUNT;
 
+// A one-letter query has thousands of matches, and numbers compare faster than strings.
+const ROW_CODE = ROW_SEPARATOR.charCodeAt(0);
+const MEANING_CODE = MEANING_SEPARATOR.charCodeAt(0);
+const QUALIFIER_CODE = QUALIFIER_SEPARATOR.charCodeAt(0);
+const SPACE_CODE = 0x20;
+const FIRST_INITIAL_CODE = 0x1100;
+const LAST_INITIAL_CODE = 0x1112;
+
 /**
  * Returns the matching words, best match first. Ties keep the order of `indexes` and of their
  * words. A blank query matches every word.
@@ -35,10 +43,11 @@ export function searchWords(indexes: readonly SearchIndex[], query: string): Wor
     for (const term of terms) {
       for (const anchor of term.anchors) rankMatches(index, term, anchor, rankByRow);
     }
-    index.words.forEach((word, row) => {
-      const rank = rankByRow[row] ?? NO_MATCH_RANK;
-      if (rank !== NO_MATCH_RANK) wordsByRank[rank]?.push(word);
-    });
+    const { words } = index;
+    for (let row = 0, rowCount = words.length; row < rowCount; row += 1) {
+      const rank = rankByRow[row] as number;
+      if (rank !== NO_MATCH_RANK) wordsByRank[rank]?.push(words[row] as Word);
+    }
   }
   return concatWords(wordsByRank);
 }
@@ -67,15 +76,14 @@ function rankMatches(
 }
 
 function classifyMatch(text: string, offset: number, term: SearchTerm): number {
-  const before = text.charAt(offset - 1);
-  const isAtStart = before === ROW_SEPARATOR || before === MEANING_SEPARATOR;
+  const before = text.charCodeAt(offset - 1);
+  const isAtStart = before === ROW_CODE || before === MEANING_CODE;
   if (term.isCompletion) return isAtStart ? PARTIAL_PREFIX : PARTIAL_INNER;
 
-  const after = text.charAt(offset + term.text.length);
-  const isAtEnd =
-    after === ROW_SEPARATOR || after === MEANING_SEPARATOR || after === QUALIFIER_SEPARATOR;
+  const after = text.charCodeAt(offset + term.text.length);
+  const isAtEnd = after === ROW_CODE || after === MEANING_CODE || after === QUALIFIER_CODE;
   if (isAtStart && isAtEnd) return EXACT;
-  const isBeforeInitial = after >= '\u1100' && after <= '\u1112';
-  if (isAtEnd || isBeforeInitial || after === ' ') return isAtStart ? PREFIX : INNER;
+  const isBeforeInitial = after >= FIRST_INITIAL_CODE && after <= LAST_INITIAL_CODE;
+  if (isAtEnd || isBeforeInitial || after === SPACE_CODE) return isAtStart ? PREFIX : INNER;
   return isAtStart ? PARTIAL_PREFIX : PARTIAL_INNER;
 }
