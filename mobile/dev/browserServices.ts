@@ -1,3 +1,6 @@
+import { Asset } from 'expo-asset';
+
+import type { ClipPlayer } from '@/services/clipPlayer';
 import type { Files } from '@/services/files';
 import type { Reminders } from '@/services/reminders';
 
@@ -28,3 +31,22 @@ export const browserReminders: Reminders = {
   requestPermission: async () => true,
   replaceReminders: async (reminders) => console.info('Scheduled reminders:', reminders),
 };
+
+/** A later clip aborts a pending one, and a page may not play sound before its first press. */
+const EXPECTED_PLAYBACK_ERRORS = ['AbortError', 'NotAllowedError'];
+
+/** The web player of expo-audio leaves the rejection of an interrupted `play()` unhandled. */
+export function createBrowserClipPlayer(): ClipPlayer {
+  const audio = new Audio();
+  return {
+    stopClip: () => audio.pause(),
+    async playClip(assetId) {
+      audio.src = Asset.fromModule(assetId).uri;
+      await audio.play().catch((error: DOMException) => {
+        if (!EXPECTED_PLAYBACK_ERRORS.includes(error.name)) {
+          throw error;
+        }
+      });
+    },
+  };
+}

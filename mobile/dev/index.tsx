@@ -8,14 +8,18 @@ import { AppRoot } from '@/AppRoot';
 import { createDeviceServices } from '@/createDeviceServices';
 import { createHttpDefinitionsClient } from '@/services/definitionsClient';
 
-import { browserFiles, browserReminders } from './browserServices';
+import { browserFiles, browserReminders, createBrowserClipPlayer } from './browserServices';
 import { createDevEnvironment } from './createDevEnvironment';
 import { getApiUrl } from './getApiUrl';
 import { DeveloperPanel } from './panel/DeveloperPanel';
 
 const environmentPromise = createDevEnvironment({
   ...createDeviceServices(),
-  ...(Platform.OS === 'web' && { files: browserFiles, reminders: browserReminders }),
+  ...(Platform.OS === 'web' && {
+    clipPlayer: createBrowserClipPlayer(),
+    files: browserFiles,
+    reminders: browserReminders,
+  }),
   crashReporter: { reportError: (error) => console.warn(error) },
   definitions: createHttpDefinitionsClient(getApiUrl()),
 });
