@@ -8,7 +8,7 @@ import type { AppServices } from '@/stores/AppServices';
 
 import { FakeBilling, type FailureMode } from './FakeBilling';
 
-const CLOCK_OFFSET_KEY = 'moasori-dev:clockOffsetMs';
+export const CLOCK_OFFSET_KEY = 'moasori-dev:clockOffsetMs';
 
 /** What the developer panel controls. Only `clockOffsetMs` survives a reload. */
 export interface DevSettings {

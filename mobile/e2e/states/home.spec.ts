@@ -1,0 +1,51 @@
+import { NO_ENTITLEMENT } from '@/domain/entitlement/entitlement';
+
+import { launchApp, openTab, pressButton } from '../support/appActions';
+import { createLearnerWithDueWord, createSampleLearner, LIFETIME_PLAN } from '../support/learners';
+import { SCHOOL } from '../support/school';
+import { passCard } from '../support/sessionActions';
+import { stateTest as test } from '../support/test';
+
+test('the first launch @large-text', async ({ page, inspectState }) => {
+  await launchApp(page, '/');
+  await inspectState('welcome', 'Start from the alphabet');
+  await pressButton(page, 'Start from the alphabet');
+  await inspectState('course-new', 'First vowels');
+  await openTab(page, 'Progress');
+  await inspectState('progress-first-day', 'Day one starts here');
+  await openTab(page, 'Home');
+  await inspectState('home-new', 'Continue course');
+  await pressButton(page, /^Streak/);
+  await inspectState('home-streak-none', 'Start a streak');
+});
+
+test('three months of study @large-text', async ({ page, inspectState }) => {
+  await launchApp(page, '/course', { learner: createSampleLearner('threeMonths') });
+  await inspectState('course-complete', 'You can read Korean');
+  await openTab(page, 'Progress');
+  await inspectState('progress-three-months', 'Best streak');
+  await openTab(page, 'Home');
+  await inspectState('home-daily', /^About \d+ minutes$/);
+  await pressButton(page, /^Streak/);
+  await inspectState('home-streak', '90-day streak');
+});
+
+test('Home with a backlog @large-text', async ({ page, inspectState }) => {
+  await launchApp(page, '/', { learner: createSampleLearner('backlog', LIFETIME_PLAN) });
+  await inspectState('home-backlog', '600');
+});
+
+test('Home after the free session', async ({ page, inspectState }) => {
+  await launchApp(page, '/', { learner: createSampleLearner('firstWeek', NO_ENTITLEMENT) });
+  await inspectState('home-locked', /upgrade to continue/);
+});
+
+test('Home with nothing due', async ({ page, inspectState }) => {
+  await launchApp(page, '/', { learner: createLearnerWithDueWord(SCHOOL.id) });
+  await pressButton(page, 'Start session');
+  await passCard(page, SCHOOL);
+  await pressButton(page, 'Back to Home');
+  await inspectState('home-caught-up', 'You’re all caught up');
+  await pressButton(page, 'Start session');
+  await inspectState('session-all-done', 'All done for today');
+});
