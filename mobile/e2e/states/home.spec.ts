@@ -45,7 +45,7 @@ test('Home with nothing due', async ({ page, inspectState }) => {
   await pressButton(page, 'Start session');
   await passCard(page, SCHOOL);
   await pressButton(page, 'Back to Home');
-  await inspectState('home-caught-up', 'You’re all caught up');
+  await inspectState('home-caught-up', 'All caught up');
   await pressButton(page, 'Start session');
   await inspectState('session-all-done', 'All done for today');
 });

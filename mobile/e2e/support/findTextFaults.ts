@@ -8,12 +8,14 @@ interface Bounds {
 /** The ink of one word on one line. */
 interface Fragment extends Bounds {
   element: Element;
+  /** An English word that wraps onto another line. Korean may wrap between any two blocks. */
+  isSplitWord: boolean;
 }
 
 /**
  * Runs in the page, so it cannot use anything outside its body. Describes each text of the open
- * dialog, or else of the screen, that is clipped, leaves its box or the viewport's width, or
- * overlaps other text. An ellipsis from `numberOfLines` above 1 is intended, and is not a fault.
+ * dialog, or else of the screen, that is clipped, leaves its box or the viewport's width, splits
+ * a word, or overlaps other text. An ellipsis from `numberOfLines` above 1 is intended, and is not a fault.
  */
 export function findTextFaults() {
   const TOLERANCE_PX = 1;
@@ -28,8 +30,11 @@ export function findTextFaults() {
     const range = new Range();
     range.setStart(node, index);
     range.setEnd(node, index + word.length);
-    return Array.from(range.getClientRects()).map(({ left, right, top, bottom }) => ({
+    const rectangles = Array.from(range.getClientRects());
+    const lineCount = new Set(rectangles.map(({ top }) => top)).size;
+    return rectangles.map(({ left, right, top, bottom }) => ({
       element,
+      isSplitWord: lineCount > 1 && /^[A-Za-z]+\W?$/.test(word),
       left,
       right,
       top: top + metrics.fontBoundingBoxAscent - metrics.actualBoundingBoxAscent,
@@ -116,7 +121,7 @@ export function findTextFaults() {
       .slice(index + 1)
       .filter((other) => isOverlapping(fragment, other))
       .map((other) => `overlaps ${describeText(other)}`);
-    return [findBoundsFault(fragment) ?? [], overlaps]
+    return [findBoundsFault(fragment) ?? [], fragment.isSplitWord ? 'splits a word' : [], overlaps]
       .flat()
       .map((fault) => `${describeText(fragment)} ${fault}`);
   });

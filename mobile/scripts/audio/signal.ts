@@ -1,7 +1,7 @@
 import { execFileSync } from 'node:child_process';
 
 /** The native sample rate of espeak-ng, in Hz. */
-export const SAMPLE_RATE = 22_050;
+const SAMPLE_RATE = 22_050;
 /** The ffmpeg options that describe `Samples`. */
 export const RAW_FORMAT_OPTIONS = ['-f', 'f32le', '-ac', '1', '-ar', String(SAMPLE_RATE)];
 

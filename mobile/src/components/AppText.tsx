@@ -17,9 +17,15 @@ const DEFAULT_WEIGHTS: Record<Variant, Weight> = {
   small: 'medium',
 };
 
-/** Text scales with the system setting up to 200%, but large text stops at this size. */
-const MAX_SCALED_FONT_SIZE = 40;
+/** Text in a bar, a control or a narrow column grows less, to leave room for the content. */
+export const COMPACT_FONT_SCALE = 1.35;
 const MAX_FONT_SCALE = 2;
+
+/** Body text follows the system setting up to 200%. The larger a text already is, the less it grows. */
+function getMaxFontScale(size: number, isCompact: boolean): number {
+  const maxSize = FONT_SIZES.body * MAX_FONT_SCALE + (size - FONT_SIZES.body) / 4;
+  return Math.max(1, Math.min(maxSize / size, isCompact ? COMPACT_FONT_SCALE : MAX_FONT_SCALE));
+}
 
 export interface AppTextProps extends TextProps {
   variant?: Variant;
@@ -29,6 +35,8 @@ export interface AppTextProps extends TextProps {
   size?: number;
   /** Makes a screen reader use its Korean voice. */
   isKorean?: boolean;
+  /** Limits growth to `COMPACT_FONT_SCALE`. */
+  isCompact?: boolean;
 }
 
 export function AppText({
@@ -37,6 +45,7 @@ export function AppText({
   color = 'ink',
   size = FONT_SIZES[variant],
   isKorean = false,
+  isCompact = false,
   style,
   ...textProps
 }: AppTextProps): ReactElement {
@@ -51,7 +60,7 @@ export function AppText({
     <Text
       accessibilityLanguage={isKorean ? 'ko-KR' : undefined}
       lineBreakStrategyIOS="hangul-word"
-      maxFontSizeMultiplier={Math.min(MAX_FONT_SCALE, Math.max(1, MAX_SCALED_FONT_SIZE / size))}
+      maxFontSizeMultiplier={getMaxFontScale(size, isCompact)}
       style={[textStyle, style]}
       {...textProps}
     />

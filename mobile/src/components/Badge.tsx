@@ -19,7 +19,7 @@ export function Badge({ label, tone = 'brand', icon }: BadgeProps): ReactElement
       className={`shrink flex-row items-center gap-1.5 rounded-full px-3 py-1 ${TONES[tone].tintClassName}`}
     >
       {icon !== undefined && <Icon name={icon} size={12} color={color} />}
-      <AppText size={13} weight="bold" color={color} className="shrink">
+      <AppText isCompact size={13} weight="bold" color={color} className="shrink">
         {label}
       </AppText>
     </View>

@@ -51,7 +51,13 @@ export function Button({
     >
       {isBusy && <ActivityIndicator color={colors[color]} />}
       {icon !== undefined && !isBusy && <Icon name={icon} color={color} size={16} />}
-      <AppText variant="label" weight="heavy" color={color} className="shrink text-center">
+      <AppText
+        isCompact
+        variant="label"
+        weight="heavy"
+        color={color}
+        className="shrink text-center"
+      >
         {label}
       </AppText>
     </RaisedPressable>

@@ -31,7 +31,7 @@ export function Choice({
       className={`min-h-target ${className}`}
       faceClassName={`items-center justify-center rounded-2xl px-1.5 ${outlineClassName}`}
     >
-      <AppText weight="heavy" color={textColor} maxFontSizeMultiplier={1.3}>
+      <AppText weight="heavy" color={textColor} isCompact>
         {label}
       </AppText>
     </RaisedPressable>

@@ -44,11 +44,11 @@ export function FeedbackPanel({
       >
         <View className="flex-row items-center gap-2">
           <Icon name={icon} size={22} color={textColor} />
-          <AppText variant="heading" color={textColor}>
+          <AppText isCompact variant="heading" color={textColor}>
             {title}
           </AppText>
         </View>
-        <LetterText color={textColor} maxFontSizeMultiplier={1.5}>
+        <LetterText color={textColor} isCompact>
           {message}
         </LetterText>
         <DoubleTapGuard>

@@ -34,11 +34,11 @@ function RowContent({
       <View className="flex-1">
         {/* With large text the value wraps under the title. */}
         <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-          <AppText weight="bold" color={tone === 'danger' ? 'danger-text' : 'ink'}>
+          <AppText isCompact weight="bold" color={tone === 'danger' ? 'danger-text' : 'ink'}>
             {title}
           </AppText>
           {value !== undefined && (
-            <AppText weight="bold" color="brand-text">
+            <AppText isCompact weight="bold" color="brand-text">
               {value}
             </AppText>
           )}

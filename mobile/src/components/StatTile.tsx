@@ -20,13 +20,15 @@ export function StatTile({ icon, tone, value, label }: StatTileProps): ReactElem
     <Panel
       accessible
       accessibilityLabel={`${label}: ${value}`}
-      className="w-20 grow items-center px-2 py-3"
+      className="w-20 grow items-center px-1 py-3"
     >
-      <View className="flex-row items-center gap-1.5">
+      <View className="flex-row flex-wrap items-center justify-center gap-x-1.5">
         <Icon name={icon} size={15} color={TONES[tone].textColor} />
-        <AppText variant="heading">{value}</AppText>
+        <AppText isCompact variant="heading">
+          {value}
+        </AppText>
       </View>
-      <AppText variant="caption" color="muted" className="text-center">
+      <AppText isCompact variant="caption" color="muted" className="text-center">
         {label}
       </AppText>
     </Panel>

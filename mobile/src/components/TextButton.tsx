@@ -33,7 +33,7 @@ export function TextButton({
       className={`min-h-target min-w-target flex-row items-center justify-center gap-2 active:opacity-60 ${className}`}
     >
       {icon !== undefined && <Icon name={icon} color={contentColor} size={15} />}
-      <AppText weight="bold" color={contentColor} className="shrink text-center">
+      <AppText isCompact weight="bold" color={contentColor} className="shrink text-center">
         {label}
       </AppText>
     </Pressable>

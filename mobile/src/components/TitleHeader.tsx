@@ -17,10 +17,18 @@ export function TitleHeader({ title, onBack, action }: TitleHeaderProps): ReactE
       className={`min-h-16 flex-row items-center gap-1 py-2 pr-5 ${onBack ? 'pl-1.5' : 'pl-5'}`}
     >
       {onBack && <IconButton icon="chevron-left" accessibilityLabel="Back" onPress={onBack} />}
-      <AppText role="heading" variant={onBack ? 'heading' : 'title'} className="flex-1">
-        {title}
-      </AppText>
-      {action}
+      {/* With large text the action wraps under the title. */}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-1">
+        <AppText
+          isCompact
+          role="heading"
+          variant={onBack ? 'heading' : 'title'}
+          className="shrink grow"
+        >
+          {title}
+        </AppText>
+        {action}
+      </View>
     </View>
   );
 }

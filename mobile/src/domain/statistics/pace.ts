@@ -6,7 +6,7 @@ const DEFAULT_REVIEW_DURATION_MS = 8_000;
 /** The default counts as this many reviews, so that a first short session cannot skew the pace. */
 const DEFAULT_PACE_WEIGHT = 20;
 /** A new card takes longer to read than a review, and often returns in the same session. */
-export const REVIEWS_PER_NEW_CARD = 2.5;
+const REVIEWS_PER_NEW_CARD = 2.5;
 
 /** Returns the learner's mean time for one grade over the last study days, in milliseconds. */
 export function getReviewPaceMs(history: readonly DailyTotals[]): number {

@@ -16,6 +16,7 @@ export interface TodaySummary {
   newCount: number;
   estimatedMinutes: number;
   reviewsOnlyMinutes: number;
+  isLongDay: boolean;
   shouldOfferReviewsOnly: boolean;
   streakDayCount: number;
   /** The level of the next new card, or 6 after the last word. */
@@ -43,12 +44,14 @@ export function getTodaySummary(progress: Progress, now: Moment): TodaySummary {
   const newCount = Math.min(allowance, newWordCount);
   const paceMs = getReviewPaceMs(progress.dailyTotals);
   const estimatedMinutes = estimateMinutes(dueCount, newCount, paceMs);
+  const isLongDay = estimatedMinutes >= LONG_DAY_MINUTES;
   return {
     dueCount,
     newCount,
     estimatedMinutes,
     reviewsOnlyMinutes: estimateMinutes(dueCount, 0, paceMs),
-    shouldOfferReviewsOnly: dueCount > 0 && newCount > 0 && estimatedMinutes >= LONG_DAY_MINUTES,
+    isLongDay,
+    shouldOfferReviewsOnly: isLongDay && dueCount > 0 && newCount > 0,
     streakDayCount: getCurrentStreak(progress.dailyTotals, now.studyDay),
     currentLevel,
     startedWordCount: getLevelWordCount(currentLevel) - (firstOpenLevel?.newWordCount ?? 0),

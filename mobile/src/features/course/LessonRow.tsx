@@ -7,7 +7,7 @@ import { Icon } from '@/components/Icon';
 import { RaisedPressable } from '@/components/RaisedPressable';
 import { Tile } from '@/components/Tile';
 import type { Lesson } from '@/domain/course/lesson';
-import type { LessonProgress } from '@/domain/course/lessonProgress';
+import type { LessonProgress, LessonState } from '@/domain/course/lessonProgress';
 import { TONES } from '@/theme/tones';
 
 import { formatScore } from './formatScore';
@@ -18,7 +18,7 @@ const STATE_STYLES = {
   completed: { tone: 'success', titleColor: 'ink', faceClassName: TONES.neutral.outlineClassName },
 } as const;
 
-function LessonStatus({ state, bestScore }: LessonProgress): ReactElement {
+function LessonStatus({ state }: { state: LessonState }): ReactElement {
   switch (state) {
     case 'locked':
       return <Icon name="lock" />;
@@ -31,14 +31,7 @@ function LessonStatus({ state, bestScore }: LessonProgress): ReactElement {
         </View>
       );
     case 'completed':
-      return (
-        <View className="items-center gap-0.5">
-          <Icon name="circle-check" size={22} color="success-text" />
-          <AppText variant="small" weight="bold" color="success-text" maxFontSizeMultiplier={1.3}>
-            Best {formatScore(bestScore)}
-          </AppText>
-        </View>
-      );
+      return <Icon name="circle-check" size={22} color="success-text" />;
   }
 }
 
@@ -62,21 +55,29 @@ export function LessonRow({ lesson, progress }: LessonRowProps): ReactElement {
       <View className={state === 'locked' ? 'opacity-60' : ''}>
         <Tile glyph={lesson.tileGlyph} size={58} tone={tone} />
       </View>
-      <View className="flex-1">
-        <AppText variant="label" weight="heavy" color={titleColor}>
-          {lesson.title}
-        </AppText>
-        <AppText variant="caption" color="muted">
-          {lesson.subtitle}
-        </AppText>
-        {state === 'available' && bestScore > 0 && (
-          <AppText variant="small" weight="bold" color="brand-text">
-            Best so far {formatScore(bestScore)}
+      {/* On a narrow screen "Start" wraps under the text. */}
+      <View className="flex-1 flex-row flex-wrap items-center justify-end gap-x-2 gap-y-1">
+        <View className="w-36 grow">
+          <AppText isCompact variant="label" weight="heavy" color={titleColor}>
+            {lesson.title}
           </AppText>
-        )}
-      </View>
-      <View className="min-w-8 items-center">
-        <LessonStatus {...progress} />
+          <AppText isCompact variant="caption" color="muted">
+            {lesson.subtitle}
+          </AppText>
+          {bestScore > 0 && (
+            <AppText
+              isCompact
+              variant="small"
+              weight="bold"
+              color={state === 'completed' ? 'success-text' : 'brand-text'}
+            >
+              Best {formatScore(bestScore)}
+            </AppText>
+          )}
+        </View>
+        <View className="min-w-8 items-center">
+          <LessonStatus state={state} />
+        </View>
       </View>
     </RaisedPressable>
   );

@@ -40,10 +40,10 @@ function RuleCard({ ruleId }: RuleCardProps): ReactElement {
         </AppText>
       </View>
       <View className="flex-1">
-        <AppText variant="label" weight="heavy">
+        <AppText isCompact variant="label" weight="heavy">
           {title}
         </AppText>
-        <AppText variant="caption" color="muted">
+        <AppText isCompact variant="caption" color="muted">
           {summary}
         </AppText>
       </View>

@@ -30,11 +30,18 @@ function PatternRow({ spelled, spoken }: SoundPattern): ReactElement {
       accessibilityLabel={`${spelled} is said ${spoken}`}
       className="flex-row items-center gap-4"
     >
-      <AppText isKorean weight="bold" size={PATTERN_SIZE} className="flex-1 text-right">
+      <AppText isCompact isKorean weight="bold" size={PATTERN_SIZE} className="flex-1 text-right">
         {spelled}
       </AppText>
       <Icon name="arrow-right" size={14} />
-      <AppText isKorean weight="bold" size={PATTERN_SIZE} color="brand-text" className="flex-1">
+      <AppText
+        isCompact
+        isKorean
+        weight="bold"
+        size={PATTERN_SIZE}
+        color="brand-text"
+        className="flex-1"
+      >
         {spoken}
       </AppText>
     </View>

@@ -49,10 +49,10 @@ export function CourseCard({ completedCount, isEmphasized }: CourseCardProps): R
         )}
       </CircularProgress>
       <View className="flex-1">
-        <AppText variant="label" weight="heavy">
+        <AppText isCompact variant="label" weight="heavy">
           {title}
         </AppText>
-        <AppText variant="caption" color="muted">
+        <AppText isCompact variant="caption" color="muted">
           {subtitle}
         </AppText>
       </View>

@@ -22,11 +22,7 @@ export function StreakButton(streak: StreakProps): ReactElement {
         className="min-h-target flex-row items-center gap-2 active:opacity-60"
       >
         <Icon name="fire" size={21} color={isTodayStudied ? 'warning' : 'muted'} />
-        <AppText
-          weight="heavy"
-          color={isTodayStudied ? 'warning-text' : 'muted'}
-          maxFontSizeMultiplier={1.5}
-        >
+        <AppText weight="heavy" color={isTodayStudied ? 'warning-text' : 'muted'} isCompact>
           {label}
         </AppText>
       </Pressable>

@@ -19,7 +19,7 @@ const ACCESS_CAPTIONS = {
 
 interface TodayCardProps {
   summary: TodaySummary;
-  /** Shown in place of the estimate when nothing is left for today. */
+  /** Shown when nothing is left for today. */
   nextReviewText: string | undefined;
 }
 
@@ -33,7 +33,7 @@ function Figure({ count, label }: { count: number; label: string }): ReactElemen
       <AppText variant="title" color="on-fill">
         {formatNumber(count)}
       </AppText>
-      <AppText variant="caption" color="on-fill" maxFontSizeMultiplier={1.5}>
+      <AppText variant="caption" color="on-fill" isCompact>
         {label}
       </AppText>
     </View>
@@ -43,6 +43,9 @@ function Figure({ count, label }: { count: number; label: string }): ReactElemen
 export function TodayCard({ summary, nextReviewText }: TodayCardProps): ReactElement {
   const access = useSessionAccess();
   const { dueCount, newCount, estimatedMinutes, reviewsOnlyMinutes } = summary;
+  const note = summary.isLongDay
+    ? 'Ten is enough. Stop at any card; the rest will wait.'
+    : nextReviewText;
 
   function openSession(mode: SessionMode): void {
     router.navigate(access === 'locked' ? getUpgradeHref(mode) : getSessionHref(mode));
@@ -57,11 +60,11 @@ export function TodayCard({ summary, nextReviewText }: TodayCardProps): ReactEle
         <AppText role="heading" variant="title" color="on-fill">
           {estimatedMinutes > 0
             ? `About ${formatCount(estimatedMinutes, 'minute')}`
-            : 'You’re all caught up'}
+            : 'All caught up'}
         </AppText>
-        {nextReviewText !== undefined && (
+        {note !== undefined && (
           <AppText variant="caption" color="on-fill">
-            {nextReviewText}
+            {note}
           </AppText>
         )}
       </View>

@@ -46,7 +46,7 @@ export function BlockPreview({ block }: BlockPreviewProps): ReactElement {
           <AppText isKorean variant="display" weight="bold" maxFontSizeMultiplier={1.1}>
             {spokenForm === block ? block : `${block} [${spokenForm}]`}
           </AppText>
-          <AppText variant="label" color="muted" maxFontSizeMultiplier={1.3}>
+          <AppText variant="label" color="muted" isCompact>
             {romanization}
           </AppText>
         </View>

@@ -38,7 +38,7 @@ function ChartTile({ letter }: ChartTileProps): ReactElement {
       <AppText isKorean allowFontScaling={false} weight="bold" size={GLYPH_SIZE} color={textColor}>
         {letter.glyph}
       </AppText>
-      <AppText size={13} weight="bold" maxFontSizeMultiplier={1.5} className="-mt-1 text-center">
+      <AppText size={13} weight="bold" isCompact className="-mt-1 text-center">
         {letter.sound.replace(' / ', '/').replace('silent', '–')}
       </AppText>
     </RaisedPressable>

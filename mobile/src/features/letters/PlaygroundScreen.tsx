@@ -49,7 +49,7 @@ function SlotTab({ role, letter, isSelected, onPress }: SlotLetterProps): ReactE
       className="min-h-14 flex-1"
       faceClassName={`flex-row flex-wrap content-center items-center justify-center gap-x-1 rounded-tile ${outlineClassName}`}
     >
-      <AppText variant="caption" weight="heavy" color={tone.textColor} maxFontSizeMultiplier={1.3}>
+      <AppText variant="caption" weight="heavy" color={tone.textColor} isCompact>
         {SLOTS[role].title}
       </AppText>
       <AppText isKorean allowFontScaling={false} weight="bold" size={26} color={tone.textColor}>

@@ -32,7 +32,7 @@ function RecallRing({ attemptCount, successCount }: Recall): ReactElement {
           )}
         </CircularProgress>
       </View>
-      <AppText weight="bold" className="flex-1">
+      <AppText isCompact weight="bold" className="flex-1">
         {countText}
       </AppText>
     </View>

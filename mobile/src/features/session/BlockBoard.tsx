@@ -6,8 +6,9 @@ import { useContentWidth } from '@/components/useContentWidth';
 import type { Tone } from '@/theme/tones';
 
 const MAX_SLOT_SIZE = 92;
-/** The space between the slots and the bank, as a share of the window's height. */
-const BANK_GAP_RATIO = 0.07;
+/** Shares of the window's height, which keep the bank in view on a short phone. */
+const SLOT_HEIGHT_RATIO = 0.11;
+const BANK_GAP_RATIO = 0.035;
 
 interface BlockBoardProps {
   blocks: readonly string[];
@@ -29,7 +30,11 @@ export function BlockBoard({
 }: BlockBoardProps): ReactElement {
   const boardWidth = useContentWidth();
   const { height: windowHeight } = useWindowDimensions();
-  const size = Math.min(MAX_SLOT_SIZE, (boardWidth + TILE_GAP) / slotCount - TILE_GAP);
+  const size = Math.min(
+    MAX_SLOT_SIZE,
+    windowHeight * SLOT_HEIGHT_RATIO,
+    (boardWidth + TILE_GAP) / slotCount - TILE_GAP,
+  );
   const rowLeft = (boardWidth - slotCount * (size + TILE_GAP) + TILE_GAP) / 2;
   const slotFrames = Array.from({ length: slotCount }, (_, index) => ({
     left: rowLeft + index * (size + TILE_GAP),

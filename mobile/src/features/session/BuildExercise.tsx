@@ -84,8 +84,10 @@ export function BuildExercise({
       <Panel className="flex-row items-center gap-3 p-4">
         <PlayButton utterance={getWordUtterance(word)} size={56} />
         <View className="flex-1">
-          <AppText variant="heading">{formatMeanings(word)}</AppText>
-          <AppText color="muted">
+          <AppText isCompact variant="label" weight="heavy" size={18}>
+            {formatMeanings(word)}
+          </AppText>
+          <AppText isCompact color="muted">
             {isRomanizationVisible(card, romanizationMode) && `${word.romanization} · `}
             {word.pos}
           </AppText>

@@ -30,10 +30,10 @@ function AlertBanner({
   return (
     <Panel tone={tone} className="flex-row items-center gap-3 px-4 py-2.5">
       <View accessible role="alert" className="flex-1">
-        <AppText weight="heavy" color={textColor} maxFontSizeMultiplier={1.3}>
+        <AppText weight="heavy" color={textColor} isCompact>
           {title}
         </AppText>
-        <AppText variant="caption" maxFontSizeMultiplier={1.3}>
+        <AppText variant="caption" isCompact>
           {message}
         </AppText>
       </View>

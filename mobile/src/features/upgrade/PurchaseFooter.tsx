@@ -63,7 +63,7 @@ export function PurchaseFooter(props: PurchaseFooterProps): ReactElement {
       {notice && !isNoticeRepeated && <Notice tone="warning" {...notice} />}
       <MainButton {...props} />
       {product && (
-        <AppText variant="small" color="muted" className="text-center">
+        <AppText isCompact variant="small" color="muted" className="text-center">
           {PRODUCT_TEXTS[product].terms}
         </AppText>
       )}

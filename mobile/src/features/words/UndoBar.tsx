@@ -27,7 +27,7 @@ export function UndoBar({ wordCount, onUndo, onDismiss }: UndoBarProps): ReactEl
         variant="caption"
         weight="bold"
         color="success-text"
-        maxFontSizeMultiplier={1.4}
+        isCompact
         className="flex-1 py-1"
       >
         {message}

@@ -65,20 +65,20 @@ export const WordRow = memo(function WordRow({
       )}
       <View className="flex-1">
         <View className="flex-row flex-wrap items-baseline gap-x-1.5">
-          <AppText isKorean variant="heading" weight="bold">
+          <AppText isCompact isKorean variant="heading" weight="bold">
             {word.spelling}
           </AppText>
-          <AppText isKorean variant="caption" color="muted">
+          <AppText isCompact isKorean variant="caption" color="muted">
             [{word.spokenForm}]
           </AppText>
         </View>
-        <AppText variant="caption" color="muted" numberOfLines={2}>
+        <AppText isCompact variant="caption" color="muted" numberOfLines={2}>
           {meanings}
         </AppText>
       </View>
       <View className="max-w-[45%] items-end gap-0.5">
         <Badge {...stateStyle} />
-        <AppText variant="small" color="muted" className="pr-1">
+        <AppText isCompact variant="small" color="muted" className="pr-1">
           Level {word.topikLevel}
         </AppText>
       </View>

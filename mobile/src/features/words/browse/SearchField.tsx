@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { TextInput, View } from 'react-native';
 
+import { COMPACT_FONT_SCALE } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { MAX_QUERY_LENGTH } from '@/domain/search/searchWords';
@@ -25,13 +26,13 @@ export function SearchField({ query, onChange }: SearchFieldProps): ReactElement
       <TextInput
         role="searchbox"
         accessibilityLabel={LABEL}
-        placeholder={LABEL}
+        placeholder="Korean or English"
         placeholderTextColor={colors.muted}
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}
         enterKeyHint="search"
-        maxFontSizeMultiplier={1.5}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         maxLength={MAX_QUERY_LENGTH}
         value={query}
         onChangeText={onChange}

@@ -78,7 +78,7 @@ export function WordFilters({ filter, onChange }: WordFiltersProps): ReactElemen
             accessibilityLabel={level === null ? 'All levels' : `Level ${level}`}
             isSelected={level === filter.level}
             onPress={() => onChange({ ...filter, level })}
-            className="w-target grow px-[3px]"
+            className="min-w-target grow px-[3px]"
           />
         ))}
       </FilterRow>

@@ -21,7 +21,7 @@ interface WordPanelProps {
 export function WordPanel({ word }: WordPanelProps): ReactElement {
   return (
     <Panel className="gap-3 p-4">
-      <View className="flex-row items-center justify-between gap-3">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
         <Badge tone="vowel" label={`TOPIK level ${word.topikLevel}`} />
         <AppText variant="caption" color="muted" className="shrink">
           {word.pos}
