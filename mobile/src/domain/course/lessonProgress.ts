@@ -1,6 +1,6 @@
 export const LESSON_COUNT = 6;
 
-type LessonState = 'locked' | 'available' | 'completed';
+export type LessonState = 'locked' | 'available' | 'completed';
 
 /** The stored part of a lesson's progress. Its state follows from `completedAt`. */
 interface LessonResult {

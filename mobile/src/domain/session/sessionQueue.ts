@@ -3,6 +3,7 @@ import type { ReviewKind } from '../scheduling/card';
 import { filterDueCards } from '../scheduling/dueCards';
 import { isWordNew, iterateOpenLevels } from '../scheduling/newCards';
 import type { TopikLevel, Word } from '../words/word';
+import { findWordLevel } from '../words/wordIds';
 import { isBuildEligible } from './buildExercise';
 
 /** Every third position of a level's teaching order is a Build, if its word is eligible. */
@@ -55,6 +56,14 @@ export function listNewItems(
     }
   }
   return items;
+}
+
+/** Returns the levels that opening a session loads: those of its first review and new card. */
+export function listOpeningLevels(progress: Progress, timestamp: number): TopikLevel[] {
+  const [firstDueItem] = listDueItems(progress, timestamp);
+  const [firstOpenLevel] = iterateOpenLevels(progress);
+  const levels = [firstDueItem && findWordLevel(firstDueItem.wordId), firstOpenLevel?.level];
+  return levels.filter((level) => level !== undefined);
 }
 
 export function addLearningItem(queue: SessionQueue, wordId: string, due: number): SessionQueue {

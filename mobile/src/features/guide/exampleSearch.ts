@@ -34,10 +34,9 @@ export function advanceExampleSearch(search: ExampleSearch): ExampleSearch {
   const shownSpellings = [SOUND_GUIDE[ruleId].example, ...search.words].map(
     ({ spelling }) => spelling,
   );
-  const candidates = loadLevel(level).filter(({ spelling }) => !shownSpellings.includes(spelling));
-  const words = [
-    ...search.words,
-    ...findExampleWords(candidates, ruleId, MAX_EXAMPLE_COUNT - search.words.length),
-  ];
+  const newWords = findExampleWords(loadLevel(level), ruleId, MAX_EXAMPLE_COUNT + 1).filter(
+    ({ spelling }) => !shownSpellings.includes(spelling),
+  );
+  const words = [...search.words, ...newWords].slice(0, MAX_EXAMPLE_COUNT);
   return { ruleId, words, pendingLevels: words.length < MIN_EXAMPLE_COUNT ? remainingLevels : [] };
 }

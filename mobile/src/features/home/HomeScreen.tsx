@@ -17,11 +17,13 @@ import { CourseCard } from './CourseCard';
 import { LevelCard } from './LevelCard';
 import { StreakButton } from './StreakButton';
 import { TodayCard } from './TodayCard';
+import { useSessionPreload } from './useSessionPreload';
 import { WeekStrip } from './WeekStrip';
 
 export function HomeScreen(): ReactElement {
   const { locale } = useServices();
   const { progress, now } = useProgress();
+  useSessionPreload();
   const summary = useMemo(() => getTodaySummary(progress, now), [progress, now]);
   const isCourseFirst = isCoursePending(progress) && progress.counters.nextReviewId === 0;
   const nextReviewText =
