@@ -44,7 +44,7 @@ function RowContent({
           )}
         </View>
         {subtitle !== undefined && (
-          <AppText variant="caption" color="muted">
+          <AppText isCompact variant="caption" color="muted">
             {subtitle}
           </AppText>
         )}

@@ -57,7 +57,7 @@ export function LessonRow({ lesson, progress }: LessonRowProps): ReactElement {
       </View>
       {/* On a narrow screen "Start" wraps under the text. */}
       <View className="flex-1 flex-row flex-wrap items-center justify-end gap-x-2 gap-y-1">
-        <View className="w-36 grow">
+        <View className="w-32 grow">
           <AppText isCompact variant="label" weight="heavy" color={titleColor}>
             {lesson.title}
           </AppText>

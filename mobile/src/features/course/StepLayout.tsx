@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 
 import { AppText } from '@/components/AppText';
 import { Screen } from '@/components/Screen';
+import { useAnnouncement } from '@/components/useAnnouncement';
 import type { CourseItem } from '@/domain/course/lesson';
 
 import { useAutoplay } from '../audio/audioHooks';
@@ -27,6 +28,8 @@ export function StepLayout({
 }: StepLayoutProps): ReactElement {
   const utterance = getItemUtterance(item);
   useAutoplay(utterance, isAudioRevealed);
+  // Each step replaces the whole screen, which a screen reader does not report by itself.
+  useAnnouncement(title);
   return (
     <Screen header={header} footer={footer}>
       <AppText role="heading" variant="heading">

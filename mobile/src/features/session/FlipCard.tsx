@@ -1,12 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { AccessibilityInfo } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Screen } from '@/components/Screen';
 import type { Grade } from '@/domain/scheduling/card';
 import { useServices } from '@/stores/AppContext';
 
-import { formatMeanings } from '../wordCard/WordAnswer';
 import { CardFooter } from './CardFooter';
 import type { CardProps } from './cardProps';
 import { GradeButtons } from './GradeButtons';
@@ -15,11 +13,6 @@ import { WordFace } from './WordFace';
 export function FlipCard({ header, word, card, onGrade, onKnown }: CardProps): ReactElement {
   const { haptics } = useServices();
   const [isRevealed, setIsRevealed] = useState(false);
-
-  function revealAnswer(): void {
-    setIsRevealed(true);
-    AccessibilityInfo.announceForAccessibility(formatMeanings(word));
-  }
 
   function submitGrade(grade: Grade): void {
     haptics.playHaptic('selection');
@@ -34,7 +27,7 @@ export function FlipCard({ header, word, card, onGrade, onKnown }: CardProps): R
           {isRevealed ? (
             <GradeButtons card={card} onGrade={submitGrade} />
           ) : (
-            <Button label="Show answer" onPress={revealAnswer} />
+            <Button label="Show answer" onPress={() => setIsRevealed(true)} />
           )}
         </CardFooter>
       }

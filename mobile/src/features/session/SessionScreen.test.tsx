@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { AccessibilityInfo } from 'react-native';
 
 import { loadLevel } from '@/content/words';
 import { createDailyTotals } from '@/domain/progress/dailyTotals';
@@ -82,6 +83,14 @@ describe('a card', () => {
     await revealCard();
     expect(screen.getByText('Often said [뻐쓰]')).toBeOnTheScreen();
     expect(screen.queryByText('Spelled as spoken')).toBeNull();
+  });
+
+  it('tells a screen reader the word, then its meaning', async () => {
+    await openSession({ spelling: '친구' });
+    await revealCard();
+
+    const announcements = jest.mocked(AccessibilityInfo.announceForAccessibility).mock.calls;
+    expect(announcements.flat()).toEqual(['친구', '친구. friend']);
   });
 
   it('has neither romanization nor a peek in mode never', async () => {

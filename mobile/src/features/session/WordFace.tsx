@@ -5,6 +5,7 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
 import { Panel } from '@/components/Panel';
+import { useAnnouncement } from '@/components/useAnnouncement';
 import { isHomograph } from '@/content/words';
 import type { Card } from '@/domain/scheduling/card';
 import type { Word } from '@/domain/words/word';
@@ -15,7 +16,7 @@ import { VoiceHint } from '../audio/VoiceHint';
 import { ExampleSentence, KoreanExample } from '../wordCard/ExampleSentence';
 import { Headword } from '../wordCard/Headword';
 import { SoundExplanation } from '../wordCard/SoundExplanation';
-import { WordAnswer } from '../wordCard/WordAnswer';
+import { formatMeanings, WordAnswer } from '../wordCard/WordAnswer';
 import { Romanization } from './Romanization';
 
 const BADGES = {
@@ -34,6 +35,7 @@ interface WordFaceProps {
 
 export function WordFace({ word, card, isRevealed }: WordFaceProps): ReactElement {
   useAutoplay(getWordUtterance(word), isRevealed);
+  useAnnouncement(isRevealed ? `${word.spelling}. ${formatMeanings(word)}` : word.spelling);
   // The spelling alone would not say which word is being asked.
   const needsContext = !isRevealed && isHomograph(word);
 

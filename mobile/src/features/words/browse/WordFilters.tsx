@@ -54,7 +54,7 @@ function StateChip({ label, isSelected, onPress }: StateChipProps): ReactElement
       <View
         className={`mx-[3px] items-center rounded-full border-2 px-1 py-1.5 ${isSelected ? 'border-brand bg-brand-tint' : 'border-transparent'}`}
       >
-        <AppText size={13} weight="bold" color={isSelected ? 'brand-text' : 'muted'}>
+        <AppText isCompact size={13} weight="bold" color={isSelected ? 'brand-text' : 'muted'}>
           {label}
         </AppText>
       </View>
