@@ -4,11 +4,12 @@ import path from 'node:path';
 
 import { concurrently } from 'concurrently';
 
-const MOBILE_DIRECTORY = path.join(__dirname, '..');
+// Tailwind reads its configuration from the working directory.
+const DEV_DIRECTORY = path.join(__dirname, '../dev');
 const SERVER_DIRECTORY = path.join(__dirname, '../../server');
 
 const commands = [
-  { command: ['expo start dev', ...process.argv.slice(2)].join(' '), cwd: MOBILE_DIRECTORY },
+  { command: ['expo start', ...process.argv.slice(2)].join(' '), cwd: DEV_DIRECTORY },
 ];
 
 const importCheck = spawnSync('poetry', ['run', 'python', '-c', 'import fastapi'], {
@@ -24,7 +25,10 @@ if (importCheck.status === 0) {
 
 // Raw output gives Expo the terminal for its QR code and keys. It then reads Ctrl-C as a key and
 // exits alone, so its exit stops the server. The server exiting leaves the app running.
-const { commands: processes, result } = concurrently(commands, { raw: true });
+const { commands: processes, result } = concurrently(commands, {
+  raw: true,
+  successCondition: 'command-0',
+});
 const [metroProcess, serverProcess] = processes;
 metroProcess?.close.subscribe(() => serverProcess?.kill());
 result.catch(() => {
