@@ -19,7 +19,8 @@ function createPlatformProject(platform) {
 
 module.exports = {
   // The first test of a file includes the cold Babel transform of every route.
-  testTimeout: 120_000,
+  testTimeout: 300_000,
+  maxWorkers: '100%',
   workerIdleMemoryLimit: '1500MB',
   projects: [
     {
