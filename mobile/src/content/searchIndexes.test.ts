@@ -12,16 +12,16 @@ function listIndexedLevels() {
   return subject.getSearchIndexes().map(({ words }) => words[0]!.topikLevel);
 }
 
-it('adds one level for every two tasks, and none in the call itself', () => {
+it('adds one level for every three tasks, and none in the call itself', () => {
   subject.preloadSearchIndexes(jest.fn());
 
-  const levelCounts = [0, 1, 2, 3, 4].map(() => {
+  const levelCounts = [0, 1, 2, 3, 4, 5, 6].map(() => {
     const levelCount = listIndexedLevels().length;
     jest.runOnlyPendingTimers();
     return levelCount;
   });
 
-  expect(levelCounts).toEqual([0, 0, 1, 1, 2]);
+  expect(levelCounts).toEqual([0, 0, 0, 1, 1, 1, 2]);
 });
 
 it('indexes each level once for two concurrent callers', () => {
@@ -35,6 +35,7 @@ it('indexes each level once for two concurrent callers', () => {
 
 it('stops when cancelled', () => {
   const cancelPreload = subject.preloadSearchIndexes(jest.fn());
+  jest.runOnlyPendingTimers();
   jest.runOnlyPendingTimers();
   jest.runOnlyPendingTimers();
 

@@ -1,5 +1,5 @@
 import { createSearchIndex, type SearchIndex } from '@/domain/search/createSearchIndex';
-import { TOPIK_LEVELS } from '@/domain/words/word';
+import { TOPIK_LEVELS, type TopikLevel } from '@/domain/words/word';
 
 import { loadLevel } from './words';
 
@@ -11,26 +11,32 @@ export function getSearchIndexes(): readonly SearchIndex[] {
 }
 
 /**
- * Builds the missing indexes and calls `onChange` after each. Indexing a level takes most of a
- * frame, so it has a task of its own; the render that `onChange` causes shares the next level's
- * load. Returns the canceller.
+ * Builds the missing indexes and calls `onChange` after each. Loading a level, indexing it and the
+ * render that `onChange` causes each take much of a frame, so each has a task of its own. Returns
+ * the canceller.
  */
 export function preloadSearchIndexes(onChange: () => void): () => void {
-  let timer = setTimeout(loadNextLevel);
+  let timer = setTimeout(reportChange);
 
-  function loadNextLevel(): void {
+  function reportChange(): void {
     const level = TOPIK_LEVELS[searchIndexes.length];
     if (level !== undefined) {
-      const words = loadLevel(level);
-      timer = setTimeout(() => {
-        // A concurrent caller can have indexed `level` since it was loaded.
-        if (searchIndexes.length < level) {
-          searchIndexes = [...searchIndexes, createSearchIndex(words)];
-        }
-        timer = setTimeout(loadNextLevel);
-      });
+      timer = setTimeout(() => loadWords(level));
     }
     onChange();
+  }
+
+  function loadWords(level: TopikLevel): void {
+    loadLevel(level);
+    timer = setTimeout(() => indexWords(level));
+  }
+
+  function indexWords(level: TopikLevel): void {
+    // A concurrent caller can have indexed `level` since it was loaded.
+    if (searchIndexes.length < level) {
+      searchIndexes = [...searchIndexes, createSearchIndex(loadLevel(level))];
+    }
+    timer = setTimeout(reportChange);
   }
 
   return () => clearTimeout(timer);

@@ -5,6 +5,7 @@ import { ActivityIndicator, Pressable, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { RowGroup } from '@/components/RowGroup';
+import { loadLevel } from '@/content/words';
 import type { SoundRuleId } from '@/domain/pronunciation/soundChange';
 import { getTodaySummary } from '@/domain/statistics/todaySummary';
 import type { Word } from '@/domain/words/word';
@@ -28,11 +29,16 @@ function useExampleSearch(ruleId: SoundRuleId): ExampleSearch {
     startExampleSearch(ruleId, getTodaySummary(progress, now).currentLevel),
   );
   useEffect(() => {
-    if (search.pendingLevels.length === 0) {
+    const [level] = search.pendingLevels;
+    if (level === undefined) {
       return undefined;
     }
-    const timeoutId = setTimeout(() => setSearch(advanceExampleSearch(search)), LEVEL_DELAY_MS);
-    return () => clearTimeout(timeoutId);
+    // Loading a level and scanning it would together exceed a frame.
+    const timeoutIds = [
+      setTimeout(() => loadLevel(level)),
+      setTimeout(() => setSearch(advanceExampleSearch(search)), LEVEL_DELAY_MS),
+    ];
+    return () => timeoutIds.forEach(clearTimeout);
   }, [search]);
   return search;
 }
