@@ -21,10 +21,13 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 
-// jest-expo lacks these Android modules.
+// jest-expo lacks the two Android modules, and its permissions module answers nothing.
 Object.assign(globalThis.expo.modules, {
   ExpoNotificationChannelManager: {},
   ExpoNotificationChannelGroupManager: {},
+  ExpoNotificationPermissionsModule: {
+    getPermissionsAsync: async () => ({ status: 'undetermined' }),
+  },
 });
 
 it('starts on Welcome without a request to any host', async () => {
