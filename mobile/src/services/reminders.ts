@@ -1,5 +1,6 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
+import { SerialQueue } from '@/domain/SerialQueue';
 
 export interface Reminder {
   timestamp: number;
@@ -51,7 +52,7 @@ async function scheduleReminders(reminders: readonly Reminder[]): Promise<void> 
   }
 }
 
-let lastReplacement: Promise<unknown> = Promise.resolve();
+const replacementQueue = new SerialQueue();
 
 export const phoneReminders: Reminders = {
   hasPermission: async () => isGranted(await Notifications.getPermissionsAsync()),
@@ -63,10 +64,5 @@ export const phoneReminders: Reminders = {
     return isGranted(await Notifications.requestPermissionsAsync({ ios }));
   },
 
-  replaceReminders(reminders) {
-    const replacement = lastReplacement.then(() => scheduleReminders(reminders));
-    // The caller receives the rejection through `replacement`.
-    lastReplacement = replacement.catch(() => undefined);
-    return replacement;
-  },
+  replaceReminders: (reminders) => replacementQueue.runInOrder(() => scheduleReminders(reminders)),
 };
