@@ -45,7 +45,7 @@ export function PlayButton({
         <Icon name="volume-high" size={Math.round(size * 0.37)} color={color} />
       </RaisedPressable>
       {source.kind === 'synthetic' && (
-        <AppText variant="small" color="muted" maxFontSizeMultiplier={1.2}>
+        <AppText variant="small" color="muted" isCompact>
           Approximate
         </AppText>
       )}

@@ -19,8 +19,8 @@ import {
 } from '@/domain/course/lessonProgress';
 import { useProgress } from '@/stores/useProgress';
 
-import { getSessionHref } from '../session/sessionRoutes';
 import { DrillRow, PlaygroundRow } from '../letters/PracticeRows';
+import { getSessionHref } from '../session/sessionRoutes';
 import { LessonRow } from './LessonRow';
 
 function LetterChartButton(): ReactElement {

@@ -7,7 +7,7 @@ import { getTestedLetters } from '@/domain/course/missedLetters';
 import type { RandomSource } from '@/domain/random';
 import { useServices, useStores } from '@/stores/AppContext';
 
-import { CourseEmptyState } from './CourseEmptyState';
+import { CourseFallbackScreen } from './CourseFallbackScreen';
 import { RunPlayer } from './RunPlayer';
 import { RunResults } from './RunResults';
 import { useLessonRun } from './useLessonRun';
@@ -53,7 +53,7 @@ export function DrillScreen(): ReactElement {
 
   if (drill.steps.length === 0) {
     return (
-      <CourseEmptyState
+      <CourseFallbackScreen
         icon="bullseye"
         tone="success"
         title="No tricky letters"

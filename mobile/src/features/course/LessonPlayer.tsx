@@ -6,8 +6,8 @@ import type { Lesson } from '@/domain/course/lesson';
 import { getScore, isRunPassed } from '@/domain/course/lessonRun';
 import { useStores } from '@/stores/AppContext';
 
+import { formatPercent } from '../formatting/formatText';
 import { getSessionHref } from '../session/sessionRoutes';
-import { formatScore } from './formatScore';
 import { RunPlayer } from './RunPlayer';
 import { RunResults } from './RunResults';
 import { useLessonRun, type RunController } from './useLessonRun';
@@ -18,7 +18,7 @@ function getOutcome(lesson: Lesson, { run, startRetryRound }: RunController): Ou
   if (!isRunPassed(run)) {
     return {
       title: 'Not there yet',
-      message: `You need ${formatScore(lesson.passThreshold)} to pass. Each mistake you fix adds to your score.`,
+      message: `You need ${formatPercent(lesson.passThreshold)} to pass. Each mistake you fix adds to your score.`,
       action: { label: 'Retry mistakes', onPress: startRetryRound },
     };
   }

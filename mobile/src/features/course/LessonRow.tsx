@@ -10,7 +10,7 @@ import type { Lesson } from '@/domain/course/lesson';
 import type { LessonProgress, LessonState } from '@/domain/course/lessonProgress';
 import { TONES } from '@/theme/tones';
 
-import { formatScore } from './formatScore';
+import { formatPercent } from '../formatting/formatText';
 
 const STATE_STYLES = {
   locked: { tone: 'neutral', titleColor: 'muted', faceClassName: 'bg-background border-border' },
@@ -25,7 +25,7 @@ function LessonStatus({ state }: { state: LessonState }): ReactElement {
     case 'available':
       return (
         <View className="rounded-full border-b-edge border-success-edge bg-success px-4 py-2">
-          <AppText variant="caption" weight="heavy" color="on-fill" maxFontSizeMultiplier={1.2}>
+          <AppText variant="caption" weight="heavy" color="on-fill" isCompact>
             Start
           </AppText>
         </View>
@@ -43,7 +43,7 @@ interface LessonRowProps {
 export function LessonRow({ lesson, progress }: LessonRowProps): ReactElement {
   const { state, bestScore } = progress;
   const { tone, titleColor, faceClassName } = STATE_STYLES[state];
-  const scoreLabel = bestScore > 0 ? `, best score ${formatScore(bestScore)}` : '';
+  const scoreLabel = bestScore > 0 ? `, best score ${formatPercent(bestScore)}` : '';
   return (
     <RaisedPressable
       accessibilityLabel={`Lesson ${lesson.id}, ${lesson.title}, ${state}${scoreLabel}`}
@@ -71,7 +71,7 @@ export function LessonRow({ lesson, progress }: LessonRowProps): ReactElement {
               weight="bold"
               color={state === 'completed' ? 'success-text' : 'brand-text'}
             >
-              Best {formatScore(bestScore)}
+              Best {formatPercent(bestScore)}
             </AppText>
           )}
         </View>

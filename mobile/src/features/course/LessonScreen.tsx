@@ -7,7 +7,7 @@ import { getLessonProgress } from '@/domain/course/lessonProgress';
 import { useStores } from '@/stores/AppContext';
 
 import { NotFoundScreen } from '../shell/NotFoundScreen';
-import { CourseEmptyState } from './CourseEmptyState';
+import { CourseFallbackScreen } from './CourseFallbackScreen';
 import { LessonPlayer } from './LessonPlayer';
 
 export function LessonScreen(): ReactElement {
@@ -23,8 +23,9 @@ export function LessonScreen(): ReactElement {
   }
   if (state === 'locked') {
     return (
-      <CourseEmptyState
+      <CourseFallbackScreen
         icon="lock"
+        tone="brand"
         title={`Lesson ${lesson.id} is locked`}
         message={`Each lesson builds on the one before. Finish lesson ${lesson.id - 1} to open “${lesson.title}”.`}
       />

@@ -12,8 +12,7 @@ import { TileFan } from '@/components/TileFan';
 import { getScore, isRunPassed } from '@/domain/course/lessonRun';
 import { useServices } from '@/stores/AppContext';
 
-import { formatDuration } from '../formatting/formatText';
-import { formatScore } from './formatScore';
+import { formatDuration, formatPercent } from '../formatting/formatText';
 import { ItemRow } from './ItemRow';
 import { navigateToCourse } from './navigateToCourse';
 import type { RunController } from './useLessonRun';
@@ -70,7 +69,7 @@ export function RunResults({ controller, title, message, action }: RunResultsPro
           icon="star"
           tone="warning"
           label={`${run.correctCount} of ${run.gradedCount} correct`}
-          value={formatScore(getScore(run))}
+          value={formatPercent(getScore(run))}
         />
         <StatTile icon="clock" tone="vowel" label="Time" value={formatDuration(durationMs)} />
       </View>

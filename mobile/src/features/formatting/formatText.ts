@@ -13,6 +13,11 @@ export function formatCount(count: number, noun: string): string {
   return `${formatNumber(count)} ${noun}${count === 1 ? '' : 's'}`;
 }
 
+/** 0.9 is "90%". */
+export function formatPercent(fraction: number): string {
+  return `${Math.round(fraction * 100)}%`;
+}
+
 export function formatInterval(intervalMs: number): string {
   const dayCount = Math.round(intervalMs / DAY_MS);
   if (dayCount < 1) {

@@ -1,15 +1,14 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { CircularProgress } from 'react-native-circular-progress';
 
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
+import { ProgressRing } from '@/components/ProgressRing';
 import { RaisedPressable } from '@/components/RaisedPressable';
 import { findLesson } from '@/content/lessons';
 import { LESSON_COUNT } from '@/domain/course/lessonProgress';
 import { TONES } from '@/theme/tones';
-import { useColors } from '@/theme/useColors';
 
 interface CourseCardProps {
   completedCount: number;
@@ -18,7 +17,6 @@ interface CourseCardProps {
 }
 
 export function CourseCard({ completedCount, isEmphasized }: CourseCardProps): ReactElement {
-  const colors = useColors();
   const nextLesson = findLesson(completedCount + 1);
   const title = nextLesson ? 'Continue course' : 'Alphabet complete';
   const subtitle = nextLesson
@@ -33,21 +31,12 @@ export function CourseCard({ completedCount, isEmphasized }: CourseCardProps): R
       onPress={() => router.navigate(nextLesson ? `/lesson/${nextLesson.id}` : '/course')}
       faceClassName={`flex-row items-center gap-3.5 rounded-card p-4 ${borderClassName}`}
     >
-      <CircularProgress
+      <ProgressRing
         size={62}
-        width={7}
-        rotation={0}
-        lineCap={completedCount > 0 ? 'round' : 'butt'}
-        fill={(100 * completedCount) / LESSON_COUNT}
-        tintColor={nextLesson ? colors.brand : colors.success}
-        backgroundColor={colors.border}
-      >
-        {() => (
-          <AppText weight="heavy" allowFontScaling={false}>
-            {completedCount}/{LESSON_COUNT}
-          </AppText>
-        )}
-      </CircularProgress>
+        fraction={completedCount / LESSON_COUNT}
+        label={`${completedCount}/${LESSON_COUNT}`}
+        color={nextLesson ? 'brand' : 'success'}
+      />
       <View className="flex-1">
         <AppText isCompact variant="label" weight="heavy">
           {title}

@@ -9,7 +9,7 @@ import { DAY_STYLES } from '../progress/dayStyles';
 import { StreakSheet, type StreakProps } from './StreakSheet';
 
 export function StreakButton(streak: StreakProps): ReactElement {
-  const [isSheetVisible, setSheetVisible] = useState(false);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
   const { dayCount, isTodayStudied } = streak;
   const label = formatCount(dayCount, 'day');
   const { description } = DAY_STYLES[isTodayStudied ? 'studied' : 'pending'];
@@ -18,7 +18,7 @@ export function StreakButton(streak: StreakProps): ReactElement {
       <Pressable
         role="button"
         accessibilityLabel={`Streak: ${label}, ${description} today`}
-        onPress={() => setSheetVisible(true)}
+        onPress={() => setIsSheetVisible(true)}
         className="min-h-target flex-row items-center gap-2 active:opacity-60"
       >
         <Icon name="fire" size={21} color={isTodayStudied ? 'warning' : 'muted'} />
@@ -29,7 +29,7 @@ export function StreakButton(streak: StreakProps): ReactElement {
       <StreakSheet
         {...streak}
         isVisible={isSheetVisible}
-        onDismiss={() => setSheetVisible(false)}
+        onDismiss={() => setIsSheetVisible(false)}
       />
     </>
   );

@@ -43,7 +43,7 @@ export function BlockPreview({ block }: BlockPreviewProps): ReactElement {
       </Svg>
       <View className="flex-1 items-center gap-1.5">
         <View accessible className="items-center">
-          <AppText isKorean variant="display" weight="bold" maxFontSizeMultiplier={1.1}>
+          <AppText isKorean variant="display" weight="bold">
             {spokenForm === block ? block : `${block} [${spokenForm}]`}
           </AppText>
           <AppText variant="label" color="muted" isCompact>

@@ -7,8 +7,13 @@ import { Screen } from '@/components/Screen';
 import { TILE_GAP } from '@/components/TileBoard';
 import { TitleHeader } from '@/components/TitleHeader';
 import type { SlotRole } from '@/domain/course/getBlockLayout';
-import { composeSyllable, FINALS, INITIALS, VOWELS } from '@/domain/hangul/syllable';
-import type { SyllableParts } from '@/domain/hangul/syllable';
+import {
+  composeSyllable,
+  FINALS,
+  INITIALS,
+  VOWELS,
+  type SyllableParts,
+} from '@/domain/hangul/syllable';
 import { useServices, useStores } from '@/stores/AppContext';
 import { useSettings } from '@/stores/useProgress';
 import { MIN_TARGET_SIZE } from '@/theme/tokens';

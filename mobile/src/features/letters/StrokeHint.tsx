@@ -6,8 +6,8 @@ import {
   getStrokeAngle,
   isClosedStroke,
   offsetPoint,
+  type Stroke,
 } from '@/domain/strokes/stroke';
-import type { Stroke } from '@/domain/strokes/stroke';
 import { useColors } from '@/theme/useColors';
 
 import { CANVAS_UNITS, formatStrokePath, PEN_PROPS } from './strokeDrawing';

@@ -17,9 +17,6 @@ import { formatStudyDay } from '../formatting/formatDates';
 import { DAY_STYLES } from './dayStyles';
 import { formatDayName } from './formatDayName';
 
-/** Seven columns leave little room for larger text. */
-const MAX_FONT_SCALE = 1.3;
-
 function DayCell({ day, today }: { day: CalendarDay; today: StudyDay }): ReactElement {
   const { locale } = useServices();
   const { description, className, textColor } = DAY_STYLES[day.status];
@@ -35,7 +32,7 @@ function DayCell({ day, today }: { day: CalendarDay; today: StudyDay }): ReactEl
         variant="caption"
         weight={isStudied || day.studyDay === today ? 'heavy' : 'medium'}
         color={textColor}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        isCompact
       >
         {day.dayOfMonth}
       </AppText>
@@ -44,13 +41,12 @@ function DayCell({ day, today }: { day: CalendarDay; today: StudyDay }): ReactEl
   );
 }
 
-export function MonthGrid({
-  month,
-  today,
-}: {
+interface MonthGridProps {
   month: CalendarMonth;
   today: StudyDay;
-}): ReactElement {
+}
+
+export function MonthGrid({ month, today }: MonthGridProps): ReactElement {
   const { locale } = useServices();
   return (
     <View className="gap-1">
@@ -61,7 +57,7 @@ export function MonthGrid({
             variant="small"
             weight="bold"
             color="muted"
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            isCompact
             className="flex-1 text-center"
           >
             {formatStudyDay(studyDay, 'weekdayInitial', locale)}

@@ -1,36 +1,21 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { CircularProgress } from 'react-native-circular-progress';
 
 import { AppText } from '@/components/AppText';
+import { ProgressRing } from '@/components/ProgressRing';
 import { RECALL_DAY_COUNT, type Recall } from '@/domain/statistics/summarizeHistory';
-import { useColors } from '@/theme/useColors';
 
-import { formatCount, formatNumber } from '../formatting/formatText';
+import { formatCount, formatNumber, formatPercent } from '../formatting/formatText';
 import { ChartPanel } from './ChartPanel';
 
 function RecallRing({ attemptCount, successCount }: Recall): ReactElement {
-  const colors = useColors();
-  const percent = Math.round((100 * successCount) / attemptCount);
+  const fraction = successCount / attemptCount;
+  const percentText = formatPercent(fraction);
   const countText = `${formatNumber(successCount)} of ${formatCount(attemptCount, 'review')} remembered`;
   return (
     <View className="flex-row items-center gap-4">
-      <View accessible role="img" accessibilityLabel={`Recall: ${percent}%`}>
-        <CircularProgress
-          size={96}
-          width={12}
-          rotation={0}
-          lineCap={percent > 0 ? 'round' : 'butt'}
-          fill={percent}
-          tintColor={colors.success}
-          backgroundColor={colors.border}
-        >
-          {() => (
-            <AppText variant="heading" allowFontScaling={false}>
-              {percent}%
-            </AppText>
-          )}
-        </CircularProgress>
+      <View accessible role="img" accessibilityLabel={`Recall: ${percentText}`}>
+        <ProgressRing size={96} fraction={fraction} label={percentText} labelVariant="heading" />
       </View>
       <AppText isCompact weight="bold" className="flex-1">
         {countText}

@@ -14,8 +14,6 @@ const MIN_BAR_HEIGHT = 6;
 const MAX_BAR_HEIGHT = 84;
 /** A small maximum does not fill the chart. */
 const MIN_AXIS_MAXIMUM = 10;
-/** Seven columns leave little room for larger text. */
-const MAX_FONT_SCALE = 1.2;
 
 interface WeekChartProps {
   days: readonly DayValue[];
@@ -46,7 +44,9 @@ export function WeekChart({ days, today, unit, tone }: WeekChartProps): ReactEle
               size={13}
               weight="heavy"
               color={value > 0 ? 'ink' : 'muted'}
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              isCompact
             >
               {value}
             </AppText>
@@ -60,7 +60,7 @@ export function WeekChart({ days, today, unit, tone }: WeekChartProps): ReactEle
               color={isToday ? TONES[tone].textColor : 'muted'}
               numberOfLines={1}
               adjustsFontSizeToFit
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              isCompact
             >
               {formatDayName(studyDay, today, 'weekdayShort', locale)}
             </AppText>

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { FailureScreen } from './FailureScreen';
+import { FallbackScreen } from './FallbackScreen';
 import { navigateHome } from './navigation';
 
 export function NotFoundScreen(): ReactElement {
   return (
-    <FailureScreen
+    <FallbackScreen
       icon="compass"
       title="Nothing here"
       message="This link doesn’t lead to anything in Moasori."

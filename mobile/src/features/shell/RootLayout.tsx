@@ -12,7 +12,7 @@ import { FONT_ASSETS } from '@/theme/fonts';
 import { useColors } from '@/theme/useColors';
 
 import { BackgroundTasks } from './BackgroundTasks';
-import { FailureScreen } from './FailureScreen';
+import { FallbackScreen } from './FallbackScreen';
 import { StorageAlerts } from './StorageAlerts';
 import { useHydration } from './useHydration';
 
@@ -51,7 +51,11 @@ export function RootLayout(): ReactElement | null {
   }
   if (status !== 'ready') {
     return (
-      <FailureScreen {...LOAD_FAILURES[status]} actionLabel="Try again" onAction={retryHydration} />
+      <FallbackScreen
+        {...LOAD_FAILURES[status]}
+        actionLabel="Try again"
+        onAction={retryHydration}
+      />
     );
   }
   return (

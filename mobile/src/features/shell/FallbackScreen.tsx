@@ -4,20 +4,27 @@ import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Footer } from '@/components/Footer';
 import { Screen } from '@/components/Screen';
+import type { Tone } from '@/theme/tones';
 
-interface FailureScreenProps {
+export interface FallbackContent {
   icon: string;
+  tone?: Tone;
   title: string;
   message: string;
+}
+
+interface FallbackScreenProps extends FallbackContent {
   actionLabel: string;
   onAction(): void;
 }
 
-export function FailureScreen({
+/** Explains why a screen cannot be shown, and offers one next step. */
+export function FallbackScreen({
+  tone = 'warning',
   actionLabel,
   onAction,
   ...content
-}: FailureScreenProps): ReactElement {
+}: FallbackScreenProps): ReactElement {
   return (
     <Screen
       footer={
@@ -26,7 +33,7 @@ export function FailureScreen({
         </Footer>
       }
     >
-      <EmptyState tone="warning" {...content} />
+      <EmptyState tone={tone} {...content} />
     </Screen>
   );
 }
