@@ -1,10 +1,11 @@
+import pytest
 from sqlalchemy import select
 
 from moasori_server.definitions.models import Word
 from moasori_server.definitions.seed import load_seed_records, seed_words
 from tests.support.exports import build_document, build_entry
 from tests.support.requests import get_texts
-from tests.support.words import SEED_RECORDS, SHOP_ENTRY_ID, build_record
+from tests.support.words import EYE_ENTRY_ID, SEED_RECORDS, SHOP_ENTRY_ID, build_record
 
 
 def test_seeding_again_changes_nothing(database_url, connection):
@@ -27,6 +28,26 @@ def test_seeding_keeps_imported_definitions(database_url, client, import_export)
     seed_words(database_url, SEED_RECORDS)
 
     assert get_texts(client, "1") == ["Imported shop."]
+
+
+@pytest.mark.parametrize("entry_id", [None, EYE_ENTRY_ID])
+def test_seeding_another_entry_id_discards_imported_definitions(
+    database_url, client, import_export, entry_id
+):
+    import_export(build_document(build_entry(SHOP_ENTRY_ID, "Another word's sense.")))
+
+    seed_words(database_url, [build_record("1", entry_id, "Corrected.")])
+
+    assert get_texts(client, "1") == ["Corrected."]
+
+
+def test_word_whose_import_was_discarded_is_updated_by_seeding(database_url, client, import_export):
+    import_export(build_document(build_entry(SHOP_ENTRY_ID, "Another word's sense.")))
+    seed_words(database_url, [build_record("1", None, "Corrected.")])
+
+    seed_words(database_url, [build_record("1", None, "Corrected again.")])
+
+    assert get_texts(client, "1") == ["Corrected again."]
 
 
 def test_bundled_records_cover_each_word_of_the_official_list_once():

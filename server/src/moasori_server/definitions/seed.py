@@ -23,7 +23,10 @@ def load_seed_records(directory: Path = SEED_DIRECTORY) -> list[SeedRecord]:
 
 
 def upsert_words(connection: Connection, records: list[SeedRecord]) -> None:
-    """Write records within the caller's transaction. Imported definitions are kept."""
+    """Write records within the caller's transaction.
+
+    Imported definitions are kept, unless the record names another dictionary entry or none.
+    """
     rows = [
         {
             "id": record.word_id,
@@ -35,14 +38,15 @@ def upsert_words(connection: Connection, records: list[SeedRecord]) -> None:
     ]
     for start_index in range(0, len(rows), BATCH_SIZE):
         statement = insert(Word).values(rows[start_index : start_index + BATCH_SIZE])
-        connection.execute(
-            statement.on_duplicate_key_update(
-                dictionary_entry_id=statement.inserted.dictionary_entry_id,
-                definitions=case(
-                    (Word.is_imported, Word.definitions), else_=statement.inserted.definitions
-                ),
-            )
-        )
+        inserted = statement.inserted
+        has_same_entry = Word.dictionary_entry_id.is_not_distinct_from(inserted.dictionary_entry_id)
+        # MySQL assigns from left to right, and each expression reads the earlier assignments.
+        assignments = [
+            ("is_imported", Word.is_imported & has_same_entry),
+            ("definitions", case((Word.is_imported, Word.definitions), else_=inserted.definitions)),
+            ("dictionary_entry_id", inserted.dictionary_entry_id),
+        ]
+        connection.execute(statement.on_duplicate_key_update(assignments))
 
 
 def seed_words(database_url: str, records: list[SeedRecord]) -> None:
