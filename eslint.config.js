@@ -27,7 +27,7 @@ const releaseZones = [
   { target: 'mobile/app', from: 'mobile/src', except: ['./features'] },
   {
     target: ['mobile/app', 'mobile/src', 'mobile/index.tsx'],
-    from: ['mobile/dev', 'mobile/test', 'mobile/bench', 'mobile/scripts'],
+    from: ['mobile/dev', 'mobile/test', 'mobile/e2e', 'mobile/bench', 'mobile/scripts'],
   },
 ];
 

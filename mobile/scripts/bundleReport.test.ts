@@ -8,14 +8,18 @@ const ENTRY = '/mobile/index.tsx';
 const REPORT = { platform: 'ios', bundleBytes: 1, assetBytes: 1, sources: [ENTRY] };
 
 describe('findBundleProblems', () => {
-  it.each(['/mobile/dev/FakeBilling.ts', '/mobile/test/stores.ts', '/mobile/src/a.test.tsx'])(
-    'reports %s in a bundle',
-    (source) => {
-      expect(findBundleProblems({ ...REPORT, sources: [ENTRY, source] })).toEqual([
-        `ios: the bundle contains ${source}.`,
-      ]);
-    },
-  );
+  it.each([
+    '/mobile/bench/timing.ts',
+    '/mobile/dev/FakeBilling.ts',
+    '/mobile/e2e/support/addresses.ts',
+    '/mobile/scripts/runDev.ts',
+    '/mobile/test/stores.ts',
+    '/mobile/src/a.test.tsx',
+  ])('reports %s in a bundle', (source) => {
+    expect(findBundleProblems({ ...REPORT, sources: [ENTRY, source] })).toEqual([
+      `ios: the bundle contains ${source}.`,
+    ]);
+  });
 
   it("accepts a library's own dev directory", () => {
     const sources = [ENTRY, '/node_modules/library/dev/index.js'];

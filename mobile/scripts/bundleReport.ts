@@ -8,7 +8,7 @@ export const MAX_EXPORT_BYTES = 20 * BYTES_PER_MEGABYTE;
 
 /** Expo writes source paths relative to the workspace root. */
 const ENTRY_SOURCE = '/mobile/index.tsx';
-const DEVELOPMENT_SOURCE_PATTERN = /^\/mobile\/((dev|test)\/|.*\.test\.tsx?$)/;
+const DEVELOPMENT_SOURCE_PATTERN = /^\/mobile\/((bench|dev|e2e|scripts|test)\/|.*\.test\.tsx?$)/;
 
 const platformFilesSchema = z.object({
   bundle: z.string(),
@@ -19,7 +19,7 @@ const metadataSchema = z.object({
 });
 const sourceMapSchema = z.object({ sources: z.array(z.string()) });
 
-export interface BundleReport {
+interface BundleReport {
   platform: string;
   bundleBytes: number;
   assetBytes: number;
