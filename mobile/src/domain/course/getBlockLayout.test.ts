@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { syllableArbitrary } from '../../../test/arbitraries';
 import { getBlockLayout, getFrameLetters } from './getBlockLayout';
 
 function getFrames(block: string) {
@@ -30,12 +31,9 @@ describe('getBlockLayout', () => {
   });
 
   it('covers each point of the square with exactly one frame', () => {
-    const blocks = fc
-      .integer({ min: 0xac00, max: 0xd7a3 })
-      .map((code) => String.fromCharCode(code));
     const coordinates = fc.nat(99).map((percent) => (percent + 0.5) / 100);
     fc.assert(
-      fc.property(blocks, coordinates, coordinates, (block, pointX, pointY) => {
+      fc.property(syllableArbitrary, coordinates, coordinates, (block, pointX, pointY) => {
         const coveringFrames = getFrames(block).filter(
           ({ x, y, width, height }) =>
             pointX > x && pointX < x + width && pointY > y && pointY < y + height,

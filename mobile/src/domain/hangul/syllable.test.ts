@@ -1,10 +1,7 @@
 import fc from 'fast-check';
 
+import { syllableArbitrary } from '../../../test/arbitraries';
 import { composeSyllable, decomposeSyllable, isSyllable, splitSyllables } from './syllable';
-
-const syllableArbitrary = fc
-  .integer({ min: 0xac00, max: 0xd7a3 })
-  .map((code) => String.fromCharCode(code));
 
 describe('decomposeSyllable', () => {
   it.each([

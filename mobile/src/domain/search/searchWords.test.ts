@@ -1,46 +1,38 @@
 import { assemble, disassemble } from 'es-hangul';
 import fc from 'fast-check';
 
+import { syllableArbitrary } from '../../../test/arbitraries';
+import { buildWord } from '../../../test/words';
 import { romanizeWord } from '../hangul/romanizeWord';
-import { splitSyllables } from '../hangul/syllable';
-import type { Word } from '../words/word';
 import { createSearchIndex } from './createSearchIndex';
 import { searchWords } from './searchWords';
 
-function buildWord(spelling: string, spokenForm: string, ...meaningsEn: string[]): Word {
-  const pronounced = { spelling, spokenForm, pos: 'noun' } as const;
-  return {
-    ...pronounced,
-    id: spelling,
-    syllables: splitSyllables(spelling),
-    romanization: romanizeWord(pronounced),
-    meaningsEn,
-    topikLevel: 1,
-    example: { korean: '', english: '' },
-  };
+function buildNoun(spelling: string, spokenForm: string, ...meaningsEn: string[]) {
+  const romanization = romanizeWord({ spelling, spokenForm, pos: 'noun' });
+  return buildWord(spelling, { spokenForm, romanization, meaningsEn });
 }
 
 const LEVELS = [
   [
-    buildWord('중학교', '중학꾜', 'middle school'),
-    buildWord('학교생활', '학꾜생활', 'school life'),
-    buildWord('사과', '사과', 'apple'),
-    buildWord('먹다', '먹따', 'to eat'),
-    buildWord('고기', '고기', 'meat'),
-    buildWord('버스', '버스', 'bus'),
-    buildWord('닳다', '달타', 'to wear out'),
-    buildWord('쓰다', '쓰다', 'to wear (a hat)'),
-    buildWord('모자', '모자', 'cap', 'hat'),
+    buildNoun('중학교', '중학꾜', 'middle school'),
+    buildNoun('학교생활', '학꾜생활', 'school life'),
+    buildNoun('사과', '사과', 'apple'),
+    buildNoun('먹다', '먹따', 'to eat'),
+    buildNoun('고기', '고기', 'meat'),
+    buildNoun('버스', '버스', 'bus'),
+    buildNoun('닳다', '달타', 'to wear out'),
+    buildNoun('쓰다', '쓰다', 'to wear (a hat)'),
+    buildNoun('모자', '모자', 'cap', 'hat'),
   ],
   [
-    buildWord('학교', '학꾜', 'school'),
-    buildWord('삭제', '삭쩨', 'deletion'),
-    buildWord('배고프다', '배고프다', 'to be hungry'),
-    buildWord('카페', '카페', 'café'),
-    buildWord('시', '시', "o'clock"),
-    buildWord('-님', '님', 'Mr.', 'Ms.'),
-    buildWord('티셔츠', '티셔츠', 'T-shirt'),
-    buildWord('옷차림', '옫차림', 'wearing style'),
+    buildNoun('학교', '학꾜', 'school'),
+    buildNoun('삭제', '삭쩨', 'deletion'),
+    buildNoun('배고프다', '배고프다', 'to be hungry'),
+    buildNoun('카페', '카페', 'café'),
+    buildNoun('시', '시', "o'clock"),
+    buildNoun('-님', '님', 'Mr.', 'Ms.'),
+    buildNoun('티셔츠', '티셔츠', 'T-shirt'),
+    buildNoun('옷차림', '옫차림', 'wearing style'),
   ],
 ];
 const INDEXES = LEVELS.map(createSearchIndex);
@@ -50,8 +42,8 @@ function searchSpellings(query: string) {
 }
 
 const spellingArbitrary = fc
-  .array(fc.integer({ min: 0xac00, max: 0xd7a3 }), { minLength: 1, maxLength: 4 })
-  .map((codes) => String.fromCharCode(...codes));
+  .array(syllableArbitrary, { minLength: 1, maxLength: 4 })
+  .map((blocks) => blocks.join(''));
 
 describe('searchWords', () => {
   it.each(['학교'.normalize('NFD'), '하', '학ㄱ', 'ㅎㄱ', '학꾜', 'hakgyo', ' SCHOOL '])(
@@ -125,7 +117,7 @@ describe('searchWords', () => {
   it('finds a word after every keystroke of its spelling', () => {
     fc.assert(
       fc.property(spellingArbitrary, (spelling) => {
-        const word = { ...buildWord('가', '가', 'word'), spelling };
+        const word = buildWord(spelling);
         const indexes = [createSearchIndex([word])];
         const keystrokes = [...disassemble(spelling)];
         keystrokes.forEach((_, index) => {
@@ -138,7 +130,7 @@ describe('searchWords', () => {
   it('ranks a word first for its own spelling', () => {
     fc.assert(
       fc.property(fc.uniqueArray(spellingArbitrary, { minLength: 1 }), (spellings) => {
-        const words = spellings.map((spelling) => ({ ...buildWord('가', '가', 'word'), spelling }));
+        const words = spellings.map((spelling) => buildWord(spelling));
         const indexes = [createSearchIndex(words)];
         for (const word of words) expect(searchWords(indexes, word.spelling)[0]).toBe(word);
       }),

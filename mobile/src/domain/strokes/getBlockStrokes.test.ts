@@ -1,9 +1,8 @@
 import fc from 'fast-check';
 
+import { syllableArbitrary } from '../../../test/arbitraries';
 import { getBlockStrokes } from './getBlockStrokes';
 import { getBounds } from './stroke';
-
-const anyBlock = fc.integer({ min: 0xac00, max: 0xd7a3 }).map((code) => String.fromCharCode(code));
 
 describe('getBlockStrokes', () => {
   it('returns the strokes of each role, with both consonants of a cluster', () => {
@@ -18,7 +17,7 @@ describe('getBlockStrokes', () => {
 
   it('keeps any block inside the unit square, with a margin for the pen', () => {
     fc.assert(
-      fc.property(anyBlock, (block) => {
+      fc.property(syllableArbitrary, (block) => {
         const bounds = getBounds(getBlockStrokes(block).flatMap(({ strokes }) => strokes));
         expect(Math.min(bounds.x, bounds.y)).toBeGreaterThan(0.03);
         expect(Math.max(bounds.x + bounds.width, bounds.y + bounds.height)).toBeLessThan(0.97);

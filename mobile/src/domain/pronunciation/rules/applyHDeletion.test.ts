@@ -11,12 +11,12 @@ describe('applyHDeletion', () => {
     expect(applyHDeletion(readBoundary(form, 1))).toEqual({ cause: 'hBeforeSonorant', letters });
   });
 
-  it.each([['좋소', { final: '', initial: 'ㅆ' }]])(
-    'deletes the ㅎ of %s and tenses ㅅ',
-    (form, letters) => {
-      expect(applyHDeletion(readBoundary(form, 1))).toEqual({ cause: 'hBeforeS', letters });
-    },
-  );
+  it('deletes ㅎ before ㅅ and tenses the ㅅ', () => {
+    expect(applyHDeletion(readBoundary('좋소', 1))).toEqual({
+      cause: 'hBeforeS',
+      letters: { final: '', initial: 'ㅆ' },
+    });
+  });
 
   it.each(['좋다', '놓는'])('keeps the ㅎ of %s for another rule', (form) => {
     expect(applyHDeletion(readBoundary(form, 1))).toBeNull();
