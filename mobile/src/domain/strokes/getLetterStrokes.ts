@@ -1,5 +1,5 @@
 import { BASIC_STROKES } from './basicStrokes';
-import type { Stroke } from './stroke';
+import { getBounds, type Stroke } from './stroke';
 
 /** A minimum and a maximum in percent of the unit square. */
 type Range = [number, number];
@@ -71,11 +71,9 @@ const COMPONENTS: Readonly<Record<string, readonly Component[]>> = {
   ],
 };
 
-/** Returns the linear map from the extent of `values` to `range`, as a unit-square coordinate. */
-function createScale(values: number[], [start, end]: Range): (value: number) => number {
-  const min = Math.min(...values);
-  const extent = Math.max(...values) - min;
-  return (value) => (start + (extent === 0 ? 0 : ((value - min) / extent) * (end - start))) / 100;
+/** Maps `offset`, from 0 to `extent`, onto a range. The result is a unit-square coordinate. */
+function scaleToRange(offset: number, extent: number, [start, end]: Range): number {
+  return (start + (extent === 0 ? 0 : (offset / extent) * (end - start))) / 100;
 }
 
 /** Moves the branch of ㅓ or ㅔ to `y`, below the bar of ㅜ, if `letter` is ㅝ or ㅞ. */
@@ -87,16 +85,13 @@ export function lowerBranch(letter: string, strokes: readonly Stroke[], y: numbe
 
 function getComponentStrokes([letter, xRange, yRange]: Component): Stroke[] {
   const strokes = getLetterStrokes(letter);
-  const points = strokes.flat();
-  const scaleX = createScale(
-    points.map(({ x }) => x),
-    xRange,
+  const bounds = getBounds(strokes);
+  return strokes.map((stroke) =>
+    stroke.map(({ x, y }) => ({
+      x: scaleToRange(x - bounds.x, bounds.width, xRange),
+      y: scaleToRange(y - bounds.y, bounds.height, yRange),
+    })),
   );
-  const scaleY = createScale(
-    points.map(({ y }) => y),
-    yRange,
-  );
-  return strokes.map((stroke) => stroke.map(({ x, y }) => ({ x: scaleX(x), y: scaleY(y) })));
 }
 
 /** Returns the strokes of one of the 40 letters in stroke order. Draw them about 0.08 wide. */
