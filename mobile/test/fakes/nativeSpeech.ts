@@ -1,6 +1,6 @@
 /** Installs a native module for expo-speech that emits events. Import it before expo-speech. */
 
-export type SpeechOutcome = 'Done' | 'Error' | 'Stopped' | 'none';
+type SpeechOutcome = 'Done' | 'Error' | 'Stopped' | 'none';
 
 interface NativeVoice {
   identifier: string;

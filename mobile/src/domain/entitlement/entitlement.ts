@@ -42,7 +42,7 @@ export function applyStoreAnswer(
   return { product, active: true, expiresAt, purchaseToken, lastVerified: timestamp };
 }
 
-export type EntitlementStatus = 'free' | 'active' | 'grace' | 'expired' | 'lifetime';
+type EntitlementStatus = 'free' | 'active' | 'grace' | 'expired' | 'lifetime';
 
 /** The grace period applies only to a subscription that the store last reported as active. */
 export function getEntitlementStatus(

@@ -1,4 +1,4 @@
-export type LetterMap = Readonly<Record<string, string>>;
+type LetterMap = Readonly<Record<string, string>>;
 
 /** Maps each letter of `keys` to the value at the same index. */
 export function zipLetters(keys: string, values: Iterable<string>): LetterMap {

@@ -2,10 +2,7 @@ import { applyMonophthongization } from './rules/applyMonophthongization';
 import type { Boundary, BoundaryContext, SoundChange } from './soundChange';
 import { SOUND_RULES } from './soundRules';
 
-export type BoundaryStep = Pick<
-  SoundChange,
-  'ruleId' | 'cause' | 'boundaryBefore' | 'boundaryAfter'
->;
+type BoundaryStep = Pick<SoundChange, 'ruleId' | 'cause' | 'boundaryBefore' | 'boundaryAfter'>;
 
 /**
  * Returns the steps from the spelled letters of a boundary to its spoken letters. Consonants and

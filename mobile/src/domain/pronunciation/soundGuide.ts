@@ -5,7 +5,7 @@ export interface SoundPattern {
   spoken: string;
 }
 
-export interface SoundGuidePage {
+interface SoundGuidePage {
   title: string;
   summary: string;
   paragraphs: string[];

@@ -15,7 +15,7 @@ const LOWERED_BRANCH_FRACTION = 0.78;
 /** Limits the scale across the stem of a vowel, which keeps its branches short. */
 const MAX_BRANCH_SCALE = 0.8;
 
-export interface SlotStrokes {
+interface SlotStrokes {
   role: SlotRole;
   strokes: Stroke[];
 }

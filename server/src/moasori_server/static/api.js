@@ -15,7 +15,7 @@ const MESSAGES_BY_STATUS = {
 const REQUEST_TIMEOUT_MS = 15_000;
 
 /** A failed request, with a message for the operator. `status` is 0 without a response. */
-export class RequestError extends Error {
+class RequestError extends Error {
   constructor(status, message) {
     super(message ?? MESSAGES_BY_STATUS[status] ?? 'Something went wrong. Try again.');
     this.status = status;
