@@ -1,7 +1,13 @@
 import { getRecordKey } from '@/storage/keys';
 import { STORAGE_VERSION } from '@/storage/storedValue';
 
-import { launchApp, pressButton, pressPanelButton } from '../support/appActions';
+import {
+  expectText,
+  launchApp,
+  openTab,
+  pressButton,
+  pressPanelButton,
+} from '../support/appActions';
 import { createSampleLearner } from '../support/learners';
 import { gradeFlipCard } from '../support/sessionActions';
 import { stateTest as test } from '../support/test';
@@ -42,6 +48,20 @@ test('unreadable storage', async ({ page, inspectState }) => {
   }, COURSE_KEY);
   await launchApp(page, '/', { learner });
   await inspectState('failure-load', 'Couldn’t open your progress');
+});
+
+test('a rendering error', async ({ page, inspectState }) => {
+  await launchApp(page, '/course', { learner });
+  await expectText(page, 'You can read Korean');
+  await page.evaluate(() => {
+    Object.defineProperty(Intl.DateTimeFormat.prototype, 'format', {
+      get() {
+        throw new Error('Simulated failure: dates cannot be formatted.');
+      },
+    });
+  });
+  await openTab(page, 'Progress');
+  await inspectState('failure-crash', 'Something went wrong');
 });
 
 test('an unknown link', async ({ page, inspectState }) => {

@@ -4,6 +4,7 @@ import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Footer } from '@/components/Footer';
 import { Screen } from '@/components/Screen';
+import { useAnnouncement } from '@/components/useAnnouncement';
 import type { Tone } from '@/theme/tones';
 
 export interface FallbackContent {
@@ -25,6 +26,7 @@ export function FallbackScreen({
   onAction,
   ...content
 }: FallbackScreenProps): ReactElement {
+  useAnnouncement(content.title);
   return (
     <Screen
       footer={

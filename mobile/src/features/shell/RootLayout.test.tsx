@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { AccessibilityInfo } from 'react-native';
 
@@ -132,14 +132,41 @@ it('leads from an unknown link to Home', async () => {
   expect(getPathname()).toBe('/');
 });
 
-it('reports a rendering error and offers to try again', async () => {
-  const services = await createServicesAfterSession();
-  // React logs each error that a boundary catches.
-  const consoleError = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+it('announces a screen that cannot be shown', async () => {
+  await renderApp(createFakeServices(), '/no/such/page');
 
-  await renderApp({ ...services, locale: 'not a locale' });
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Nothing here');
+});
 
-  expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
-  expect(services.crashReporter.reportError).toHaveBeenCalledWith(expect.any(RangeError));
-  consoleError.mockRestore();
+describe('a rendering error', () => {
+  let consoleError: jest.SpyInstance;
+  beforeEach(() => {
+    // React logs each error that a boundary catches.
+    consoleError = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  });
+  afterEach(() => consoleError.mockRestore());
+
+  it('is reported and explained', async () => {
+    const services = await createServicesAfterSession();
+
+    await renderApp({ ...services, locale: 'not a locale' });
+
+    expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+    expect(services.crashReporter.reportError).toHaveBeenCalledWith(expect.any(RangeError));
+  });
+
+  it('returns to the app with its unsaved progress on "Try again"', async () => {
+    const services = await createServicesAfterSession();
+    const { locale } = services;
+    const { stores } = await renderApp(services);
+    services.storage.failWritesAfter(0);
+    services.locale = 'not a locale';
+    act(() => stores.progressStore.getState().markWordsKnown(['735']));
+    await advanceTimers();
+    services.locale = locale;
+
+    await pressButton('Try again');
+
+    expect(screen.getByText('11 of 735 words')).toBeOnTheScreen();
+  });
 });

@@ -9,7 +9,9 @@ export type HydrationStatus = 'loading' | 'ready' | 'unreadable' | 'newerVersion
 export function useHydration(): { status: HydrationStatus; retryHydration(): void } {
   const stores = useStores();
   const { crashReporter } = useServices();
-  const [status, setStatus] = useState<HydrationStatus>('loading');
+  // The stores outlive the layout, which "Try again" on the crash screen mounts a second time.
+  const [wasHydrated] = useState(stores.progressStore.getState().status !== 'loading');
+  const [status, setStatus] = useState<HydrationStatus>(wasHydrated ? 'ready' : 'loading');
 
   const runHydration = useCallback(() => {
     hydrateStores(stores).then(
@@ -21,6 +23,10 @@ export function useHydration(): { status: HydrationStatus; retryHydration(): voi
     );
   }, [stores, crashReporter]);
 
-  useEffect(runHydration, [runHydration]);
+  useEffect(() => {
+    if (!wasHydrated) {
+      runHydration();
+    }
+  }, [wasHydrated, runHydration]);
   return { status, retryHydration: runHydration };
 }
