@@ -71,7 +71,7 @@ export function Dialog({
           <View className="gap-3 px-5 pt-6" style={{ paddingBottom: bottomPadding }}>
             <View className="flex-row items-center gap-3">
               <IconBadge icon={icon} tone={tone} />
-              <AppText isCompact role="heading" variant="heading" className="flex-1">
+              <AppText role="heading" variant="heading" className="flex-1">
                 {title}
               </AppText>
             </View>

@@ -7,6 +7,7 @@ import { useColors } from '@/theme/useColors';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { IconBadge } from './IconBadge';
+import { LetterText } from './LetterText';
 
 const BADGE_SIZE = 40;
 
@@ -44,9 +45,9 @@ function RowContent({
           )}
         </View>
         {subtitle !== undefined && (
-          <AppText isCompact variant="caption" color="muted">
+          <LetterText isCompact variant="caption" color="muted">
             {subtitle}
-          </AppText>
+          </LetterText>
         )}
       </View>
       {children}

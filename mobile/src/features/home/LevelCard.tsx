@@ -23,7 +23,7 @@ export function LevelCard({ summary, startLevel }: LevelCardProps): ReactElement
   return (
     <Panel className="gap-2.5 px-4 pb-1 pt-4">
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-        <AppText variant="label" weight="heavy">
+        <AppText role="heading" variant="label" weight="heavy">
           Level {currentLevel}
         </AppText>
         <AppText variant="caption" color="muted">

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
+import { FittedText } from '@/components/FittedText';
 import { TextButton } from '@/components/TextButton';
 import type { TodaySummary } from '@/domain/statistics/todaySummary';
 
@@ -30,9 +31,9 @@ function Figure({ count, label }: { count: number; label: string }): ReactElemen
       accessibilityLabel={`${count} ${label}`}
       className="flex-1 rounded-tile bg-brand-raised px-3.5 py-2.5"
     >
-      <AppText variant="title" color="on-fill">
+      <FittedText variant="title" color="on-fill">
         {formatNumber(count)}
-      </AppText>
+      </FittedText>
       <AppText variant="caption" color="on-fill" isCompact>
         {label}
       </AppText>
@@ -44,7 +45,7 @@ export function TodayCard({ summary, nextReviewText }: TodayCardProps): ReactEle
   const access = useSessionAccess();
   const { dueCount, newCount, estimatedMinutes, reviewsOnlyMinutes } = summary;
   const note = summary.isLongDay
-    ? 'Ten is enough. Stop at any card; the rest will wait.'
+    ? 'Ten minutes is enough. Stop at any card; the rest will wait.'
     : nextReviewText;
 
   function openSession(mode: SessionMode): void {
@@ -54,7 +55,7 @@ export function TodayCard({ summary, nextReviewText }: TodayCardProps): ReactEle
   return (
     <View className="gap-3 rounded-card border-x-2 border-b-edge border-t-2 border-brand border-b-brand-edge bg-brand p-5">
       <View>
-        <AppText variant="caption" weight="bold" color="on-fill">
+        <AppText isCompact variant="caption" weight="bold" color="on-fill">
           {ACCESS_CAPTIONS[access]}
         </AppText>
         <AppText role="heading" variant="title" color="on-fill">
@@ -80,9 +81,9 @@ export function TodayCard({ summary, nextReviewText }: TodayCardProps): ReactEle
       />
       {summary.shouldOfferReviewsOnly && (
         <TextButton
-          label={`Reviews only today · ${reviewsOnlyMinutes} min`}
+          label={`Reviews only today · ${reviewsOnlyMinutes}\u00a0min`}
           color="on-fill"
-          className="-mb-3 -mt-2"
+          className="-mb-3 -mt-2 py-2"
           onPress={() => openSession('reviews')}
         />
       )}

@@ -33,6 +33,7 @@ export function WeekStrip({ history, today }: WeekStripProps): ReactElement {
             className="flex-1 items-center gap-1"
           >
             <AppText
+              isCompact
               variant="small"
               weight={studyDay === today ? 'heavy' : 'medium'}
               color={studyDay === today ? 'ink' : 'muted'}

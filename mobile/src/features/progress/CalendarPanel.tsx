@@ -41,10 +41,10 @@ export function CalendarPanel({ history, today }: CalendarPanelProps): ReactElem
           onPress={() => setRequestedOffset(monthOffset - 1)}
         />
         <View accessible role="heading" className="flex-1">
-          <AppText variant="label" weight="heavy" className="text-center">
+          <AppText isCompact variant="label" weight="heavy" className="text-center">
             {monthName}
           </AppText>
-          <AppText variant="caption" color="muted" className="text-center">
+          <AppText isCompact variant="caption" color="muted" className="text-center">
             {formatCount(month.studiedDayCount, 'day')} studied
           </AppText>
         </View>

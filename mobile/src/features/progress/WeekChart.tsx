@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
+import { FittedText } from '@/components/FittedText';
 import type { DayValue } from '@/domain/statistics/summarizeCards';
 import type { StudyDay } from '@/domain/time/studyDay';
 import { useServices } from '@/stores/AppContext';
@@ -40,30 +40,31 @@ export function WeekChart({ days, today, unit, tone }: WeekChartProps): ReactEle
             accessibilityLabel={`${formatDayName(studyDay, today, 'weekday', locale)}: ${formatCount(value, unit)}`}
             className="flex-1 items-center gap-1"
           >
-            <AppText
+            <FittedText
               size={13}
               weight="heavy"
               color={value > 0 ? 'ink' : 'muted'}
-              numberOfLines={1}
-              adjustsFontSizeToFit
+              className="text-center"
               isCompact
             >
               {value}
-            </AppText>
+            </FittedText>
             <View
               className={`w-2/3 max-w-10 rounded-lg ${TONES[value > 0 ? tone : 'neutral'].fillClassName}`}
               style={{ height }}
             />
-            <AppText
-              variant="small"
-              weight={isToday ? 'heavy' : 'medium'}
-              color={isToday ? TONES[tone].textColor : 'muted'}
-              numberOfLines={1}
-              adjustsFontSizeToFit
-              isCompact
-            >
-              {formatDayName(studyDay, today, 'weekdayShort', locale)}
-            </AppText>
+            {/* The fixed height keeps the bars on one baseline when a name shrinks. */}
+            <View className="h-6 justify-center self-stretch">
+              <FittedText
+                variant="small"
+                weight={isToday ? 'heavy' : 'medium'}
+                color={isToday ? TONES[tone].textColor : 'muted'}
+                className="text-center"
+                isCompact
+              >
+                {formatDayName(studyDay, today, 'weekdayShort', locale)}
+              </FittedText>
+            </View>
           </View>
         );
       })}
