@@ -13,9 +13,14 @@ const STEPS = findLesson(1)!.steps;
 const RECOGNISE_STEPS = STEPS.filter(({ kind }) => kind === 'recognise');
 
 /** Opens a lesson and plays it up to its first step of `kind`. */
-async function openLessonStep(page: Page, lessonId: number, kind: LessonStep['kind']) {
+async function openLessonStep(
+  page: Page,
+  lessonId: number,
+  kind: LessonStep['kind'],
+  voiceLanguage?: string,
+) {
   const { steps } = findLesson(lessonId)!;
-  await launchApp(page, '/course', { learner: createSampleLearner('firstWeek') });
+  await launchApp(page, '/course', { learner: createSampleLearner('firstWeek'), voiceLanguage });
   await pressButton(page, new RegExp(`^Lesson ${lessonId},`));
   await playSteps(
     page,
@@ -37,7 +42,7 @@ test('the ungraded steps @large-text', async ({ page, inspectState }) => {
   await inspectState('lesson-read-revealed', 'Continue');
 });
 
-test('a wrong assemble step @large-text', async ({ page, inspectState }) => {
+test('a wrong assemble step', async ({ page, inspectState }) => {
   await openLessonStep(page, 1, 'assemble');
   await inspectState('lesson-assemble', 'Build this syllable');
   await pressTiles(page, 'ㅇㅣ');
@@ -53,6 +58,14 @@ test('a correct assemble step with a final', async ({ page, inspectState }) => {
   await inspectState('lesson-assemble-correct', 'That’s it!');
   await pressButton(page, 'Close lesson');
   await inspectState('lesson-leave', 'Leave this lesson?');
+});
+
+test('a wrapped vowel, without a Korean voice @large-text', async ({ page, inspectState }) => {
+  await openLessonStep(page, 5, 'assemble', 'en-US');
+  await inspectState('lesson-assemble-wrapped', 'Approximate');
+  await pressTiles(page, 'ㅁㅘ');
+  await pressButton(page, 'Check');
+  await inspectState('lesson-assemble-wrapped-wrong', 'Not quite');
 });
 
 test('a recognise step @large-text', async ({ page, inspectState }) => {
@@ -71,7 +84,9 @@ test('a wrong recognise step, and the drill that follows', async ({ page, inspec
   await pressButton(page, 'Close lesson');
   await closeDialog(page, 'Leave');
   await inspectState('course-with-drill', /ㅑ/);
-  await page.goto('/drill');
+  await pressButton(page, 'Letter chart');
+  await inspectState('letter-chart-with-drill', 'Basic vowels');
+  await pressButton(page, 'Drill tricky letters');
   await inspectState('drill', /^Meet the/);
 });
 
@@ -85,6 +100,28 @@ test('the results of a lesson', async ({ page, inspectState }) => {
   await inspectState('lesson-results-passed', 'Lesson 1 complete!');
   await pressButton(page, 'Back to course');
   await inspectState('course-in-progress', 'Best 100%');
+});
+
+test('a drill without a Korean voice @large-text', async ({ page, inspectState }) => {
+  const learner = createNewLearner();
+  learner.snapshot.course = { lessonResults: [], letterMissCounts: { ㅢ: 1 } };
+  const step = findLesson(5)!.steps.find(({ glyph }) => glyph === '의사')!;
+  await launchApp(page, '/drill', { learner, voiceLanguage: 'en-US' });
+  await inspectState('drill-no-voice', 'Approximate');
+  await pressButton(page, 'Continue');
+  await playSteps(page, [step], [step]);
+  await inspectState('drill-results', 'Keep at it!');
+});
+
+test('the last lesson', async ({ page, inspectState }) => {
+  const { steps } = findLesson(6)!;
+  await launchApp(page, '/lesson/6', { learner: createSampleLearner('firstWeek') });
+  await playSteps(page, steps.slice(0, -2));
+  await pressButton(page, 'Check my reading');
+  await inspectState('lesson-read-sound-change', 'Good to know');
+  await pressButton(page, 'Continue');
+  await playSteps(page, steps.slice(-1));
+  await inspectState('lesson-results-course-complete', 'You can read Korean!');
 });
 
 test('links with nothing to play', async ({ page, inspectState }) => {

@@ -1,6 +1,6 @@
 import { getLetterStrokes } from '@/domain/strokes/getLetterStrokes';
 
-import { launchApp, pressButton } from '../support/appActions';
+import { launchApp, openTab, pressButton, pressRadio } from '../support/appActions';
 import { createNewLearner } from '../support/learners';
 import { stateTest as test } from '../support/test';
 import { traceStroke } from '../support/traceStroke';
@@ -24,6 +24,26 @@ test('the letter chart and tracing @large-text', async ({ page, inspectState }) 
 test('the playground', async ({ page, inspectState }) => {
   await launchApp(page, '/playground', { learner: createNewLearner() });
   await inspectState('playground', 'han');
+  await pressRadio(page, 'ㅂ');
+  await openTab(page, 'Vowel: ㅏ');
+  await pressRadio(page, 'ㅞ');
+  await openTab(page, 'Final: ㄴ');
+  await pressRadio(page, 'ㄺ');
+  await inspectState('playground-final', 'bwek');
+});
+
+test('the longest letter name, without a Korean voice @large-text', async ({
+  page,
+  inspectState,
+}) => {
+  await launchApp(page, '/letters/ㄲ', { learner: createNewLearner(), voiceLanguage: 'en-US' });
+  await inspectState('letter-no-voice', 'Approximate');
+});
+
+test('the playground without a Korean voice', async ({ page, inspectState }) => {
+  await launchApp(page, '/playground', { learner: createNewLearner(), voiceLanguage: 'en-US' });
+  await pressRadio(page, 'ㅃ');
+  await inspectState('playground-no-voice', 'Add a Korean voice to hear words');
 });
 
 test('the sound guide @large-text', async ({ page, inspectState }) => {

@@ -43,7 +43,7 @@ export function AssembleExercise({
         <AppText isKorean weight="bold" size={60}>
           {step.glyph}
         </AppText>
-        <AppText variant="heading" weight="medium" color="muted" className="shrink">
+        <AppText isCompact variant="heading" weight="medium" color="muted">
           {step.romanization}
         </AppText>
       </PromptPanel>

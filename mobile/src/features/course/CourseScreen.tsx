@@ -11,7 +11,6 @@ import { RowGroup } from '@/components/RowGroup';
 import { Screen } from '@/components/Screen';
 import { TitleHeader } from '@/components/TitleHeader';
 import { getLessons } from '@/content/lessons';
-import { findDrillIntroSteps } from '@/domain/course/buildDrill';
 import {
   countCompletedLessons,
   getLessonProgress,
@@ -19,7 +18,7 @@ import {
 } from '@/domain/course/lessonProgress';
 import { useProgress } from '@/stores/useProgress';
 
-import { DrillRow, PlaygroundRow } from '../letters/PracticeRows';
+import { DrillRow, PlaygroundRow, useDrillLetters } from '../letters/PracticeRows';
 import { getSessionHref } from '../session/sessionRoutes';
 import { LessonRow } from './LessonRow';
 
@@ -54,17 +53,16 @@ function CourseCompleteCard(): ReactElement {
 
 export function CourseScreen(): ReactElement {
   const { course } = useProgress().progress;
-  const lessons = getLessons();
-  const drillSteps = findDrillIntroSteps(course.letterMissCounts, lessons);
+  const drillLetters = useDrillLetters();
   return (
     <Screen isTab header={<TitleHeader title="Alphabet" action={<LetterChartButton />} />}>
       {countCompletedLessons(course) === LESSON_COUNT && <CourseCompleteCard />}
-      {drillSteps.length > 0 && (
+      {drillLetters.length > 0 && (
         <RowGroup>
-          <DrillRow subtitle={drillSteps.map(({ glyph }) => glyph).join(' ')} />
+          <DrillRow letters={drillLetters} />
         </RowGroup>
       )}
-      {lessons.map((lesson) => (
+      {getLessons().map((lesson) => (
         <LessonRow
           key={lesson.id}
           lesson={lesson}

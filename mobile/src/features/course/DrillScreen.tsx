@@ -33,7 +33,8 @@ function DrillPlayer({ drill }: { drill: Drill }): ReactElement {
     <RunPlayer kind="drill" controller={controller}>
       <RunResults
         controller={controller}
-        title="Drill complete!"
+        isSuccess={!hasMistakes}
+        title={hasMistakes ? 'Keep at it!' : 'Drill complete!'}
         message={`You practised ${drill.letters.join(' ')}.`}
         action={
           hasMistakes ? { label: 'Retry mistakes', onPress: controller.startRetryRound } : undefined

@@ -17,6 +17,7 @@ type Outcome = Omit<ComponentProps<typeof RunResults>, 'controller'>;
 function getOutcome(lesson: Lesson, { run, startRetryRound }: RunController): Outcome {
   if (!isRunPassed(run)) {
     return {
+      isSuccess: false,
       title: 'Not there yet',
       message: `You need ${formatPercent(lesson.passThreshold)} to pass. Each mistake you fix adds to your score.`,
       action: { label: 'Retry mistakes', onPress: startRetryRound },
@@ -25,12 +26,14 @@ function getOutcome(lesson: Lesson, { run, startRetryRound }: RunController): Ou
   const nextLesson = findLesson(lesson.id + 1);
   if (!nextLesson) {
     return {
+      isSuccess: true,
       title: 'You can read Korean!',
       message: 'That was the whole alphabet. Now put it to work on real words.',
       action: { label: 'Learn words', onPress: () => router.replace(getSessionHref('all')) },
     };
   }
   return {
+    isSuccess: true,
     title: `Lesson ${lesson.id} complete!`,
     message: `Next up: ${nextLesson.title}.`,
     action: { label: 'Next lesson', onPress: () => router.replace(`/lesson/${nextLesson.id}`) },

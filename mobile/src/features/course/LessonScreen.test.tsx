@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { AccessibilityInfo } from 'react-native';
 
 import { DOUBLE_TAP_TIMEOUT_MS } from '@/components/DoubleTapGuard';
 import { isGradedStep } from '@/domain/course/lesson';
@@ -33,6 +34,18 @@ async function openFirstGradedStep(lessonId: number) {
   const steps = getLessonSteps(lessonId);
   await playSteps(steps.slice(0, steps.findIndex(isGradedStep)));
   return { ...app, step: getGradedSteps(lessonId)[0]! };
+}
+
+/** Drills ㅢ, which has been missed three times. */
+async function completeDrill(isCorrect = true) {
+  const app = await openRoute('/course', ({ progressStore }) =>
+    progressStore.getState().adjustLetterMisses(['ㅢ'], 3),
+  );
+  await pressButton('Drill tricky letters');
+  await pressButton('Continue');
+  const steps = getGradedSteps(5).filter(({ glyph }) => glyph === '의사');
+  await playSteps(steps, isCorrect ? [] : steps);
+  return app;
 }
 
 describe('lesson', () => {
@@ -118,6 +131,20 @@ describe('lesson', () => {
     expect(parts[1]).toHaveTextContent('ㅓ');
   });
 
+  it('names each empty slot once for a screen reader', async () => {
+    await openRoute('/lesson/5', (stores) => completeLessons(stores, 4));
+
+    await playSteps(getLessonSteps(5).slice(0, 4));
+
+    expect(screen.getAllByLabelText('Empty vowel slot')).toHaveLength(1);
+  });
+
+  it('labels the two sounds of a consonant without a slash', async () => {
+    await openRoute('/lesson/2', (stores) => completeLessons(stores, 1));
+
+    expect(screen.getByLabelText('g or k')).toHaveTextContent('g / k');
+  });
+
   it('offers the words after lesson 6', async () => {
     const app = await openRoute('/lesson/6', (stores) => completeLessons(stores, 5));
     await playSteps(getLessonSteps(6));
@@ -185,15 +212,22 @@ describe('drill', () => {
   });
 
   it('decrements the miss count of the drilled letter on a correct answer', async () => {
-    const { stores } = await openRoute('/course', ({ progressStore }) =>
-      progressStore.getState().adjustLetterMisses(['ㅢ'], 3),
-    );
-    await pressButton(/Drill tricky letters/);
-    await pressButton('Continue');
+    const { stores } = await completeDrill();
 
-    await playSteps(getGradedSteps(5).filter(({ glyph }) => glyph === '의사'));
-
-    expect(screen.getByText('Drill complete!')).toBeOnTheScreen();
     expect(getProgress(stores).course.letterMissCounts).toEqual({ ㅢ: 2 });
+  });
+
+  it('does not celebrate while a mistake is left', async () => {
+    const { services } = await completeDrill(false);
+
+    expect(services.haptics.playHaptic).not.toHaveBeenCalledWith('success');
+  });
+
+  it('announces its results to a screen reader', async () => {
+    await completeDrill();
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'Drill complete! You practised ㅢ.',
+    );
   });
 });

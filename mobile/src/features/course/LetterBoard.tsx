@@ -18,10 +18,18 @@ import { useExerciseSize } from './useExerciseSize';
 
 const BANK_GAP = 2 * TILE_GAP;
 
-function SlotLabel({ role, frame }: { role: SlotRole; frame: BoardFrame }): ReactElement {
+interface SlotLabelProps {
+  role: SlotRole;
+  frame: BoardFrame;
+  /** The second frame of a wrapped vowel, which a screen reader skips. */
+  isSecondPart: boolean;
+}
+
+function SlotLabel({ role, frame, isSecondPart }: SlotLabelProps): ReactElement {
   return (
-    <View className="absolute items-center justify-center" style={frame}>
+    <View aria-hidden={isSecondPart} className="absolute items-center justify-center" style={frame}>
       <AppText
+        accessibilityLabel={`Empty ${SLOT_NAMES[role]} slot`}
         variant="small"
         weight="bold"
         allowFontScaling={false}
@@ -52,7 +60,11 @@ export function LetterBoard({
   const emptySlots = getBlockLayout(block)
     .slots.filter(({ role }) => !assembly.tileByRole[role])
     .flatMap(({ role, frames }) =>
-      frames.map((frame) => ({ role, frame: getBoardFrame(frame, blockFrame) })),
+      frames.map((frame, index) => ({
+        role,
+        frame: getBoardFrame(frame, blockFrame),
+        isSecondPart: index > 0,
+      })),
     );
   return (
     <TileBoard

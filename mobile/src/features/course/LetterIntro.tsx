@@ -9,6 +9,7 @@ import { TONES } from '@/theme/tones';
 
 import { PlayButton } from '../audio/PlayButton';
 import { getLetterTone } from '../letters/getLetterTone';
+import { describeLetterSound } from '../letters/letterText';
 import { LetterTips } from '../letters/LetterTips';
 import { StrokeAnimation } from '../letters/StrokeAnimation';
 import { getItemUtterance } from './getItemUtterance';
@@ -45,7 +46,11 @@ export function LetterIntro({
         <View className="flex-row items-center gap-4">
           <PlayButton utterance={getItemUtterance(step)} size={56} />
           <View className="shrink">
-            <AppText variant="title" color={TONES[tone].textColor}>
+            <AppText
+              variant="title"
+              color={TONES[tone].textColor}
+              accessibilityLabel={describeLetterSound(letter)}
+            >
               {letter.sound}
             </AppText>
             <AppText color="muted">

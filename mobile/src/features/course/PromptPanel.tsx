@@ -16,7 +16,10 @@ export function PromptPanel({
 }: PropsWithChildren<{ item: CourseItem }>): ReactElement {
   const minHeight = Math.round(useExerciseSize() * HEIGHT_RATIO);
   return (
-    <Panel className="flex-row items-center justify-center gap-5 px-3 py-1" style={{ minHeight }}>
+    <Panel
+      className="flex-row flex-wrap content-center items-center justify-center gap-x-5 px-3 py-1"
+      style={{ minHeight }}
+    >
       <PlayButton utterance={getItemUtterance(item)} size={56} />
       {children}
     </Panel>

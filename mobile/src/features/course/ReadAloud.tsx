@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { AppText } from '@/components/AppText';
+import { FittedText } from '@/components/FittedText';
 import { Icon } from '@/components/Icon';
 import { Notice } from '@/components/Notice';
 import { Panel } from '@/components/Panel';
@@ -29,9 +30,9 @@ function Reading({ step }: { step: ReadStep }): ReactElement {
     <Animated.View entering={FadeIn.duration(DURATIONS_MS.normal)}>
       <View className="items-center gap-1">
         {spokenForm !== glyph && <SpokenForm word={{ spelling: glyph, spokenForm }} size={24} />}
-        <AppText variant="title" color="brand-text" className="text-center">
+        <FittedText variant="title" color="brand-text" className="text-center">
           {romanization}
-        </AppText>
+        </FittedText>
         <AppText color="muted" className="mb-2 text-center">
           {meaning}
         </AppText>
@@ -63,7 +64,7 @@ export function ReadAloud({ header, step, onContinue }: StepProps<ReadStep>): Re
           {step.glyph}
         </AppText>
         {/* The minimum height keeps the word still when the reading appears. */}
-        <View className="min-h-40 justify-center">
+        <View className="min-h-40 justify-center self-stretch">
           {isRevealed ? (
             <Reading step={step} />
           ) : (

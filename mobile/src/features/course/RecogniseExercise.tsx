@@ -96,9 +96,7 @@ export function RecogniseExercise({
       footer={<AnswerFooter {...answerProps} answer={selectedOption} />}
     >
       <PromptPanel item={step}>
-        <AppText variant="display" className="shrink">
-          {step.romanization}
-        </AppText>
+        <AppText variant="display">{step.romanization}</AppText>
       </PromptPanel>
       <View role="radiogroup" className="flex-row flex-wrap" style={{ gap: OPTION_GAP }}>
         {options.map((option) => (

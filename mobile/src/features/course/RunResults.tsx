@@ -6,10 +6,12 @@ import { Button } from '@/components/Button';
 import { DoubleTapGuard } from '@/components/DoubleTapGuard';
 import { Footer } from '@/components/Footer';
 import { IconBadge } from '@/components/IconBadge';
+import { LetterText } from '@/components/LetterText';
 import { Screen } from '@/components/Screen';
 import { StatTile } from '@/components/StatTile';
 import { TileFan } from '@/components/TileFan';
-import { getScore, isRunPassed } from '@/domain/course/lessonRun';
+import { useAnnouncement } from '@/components/useAnnouncement';
+import { getScore } from '@/domain/course/lessonRun';
 import { useServices } from '@/stores/AppContext';
 
 import { formatDuration, formatPercent } from '../formatting/formatText';
@@ -19,22 +21,29 @@ import type { RunController } from './useLessonRun';
 
 interface RunResultsProps {
   controller: RunController;
+  isSuccess: boolean;
   title: string;
   message: string;
   /** Without one, "Back to course" is the main action. */
   action?: { label: string; onPress(): void };
 }
 
-export function RunResults({ controller, title, message, action }: RunResultsProps): ReactElement {
+export function RunResults({
+  controller,
+  isSuccess,
+  title,
+  message,
+  action,
+}: RunResultsProps): ReactElement {
   const { haptics } = useServices();
   const { run, durationMs } = controller;
-  const isPassed = isRunPassed(run);
+  useAnnouncement(`${title} ${message}`);
 
   useEffect(() => {
-    if (isPassed) {
+    if (isSuccess) {
       haptics.playHaptic('success');
     }
-  }, [haptics, isPassed]);
+  }, [haptics, isSuccess]);
 
   const footer = (
     <DoubleTapGuard>
@@ -52,7 +61,7 @@ export function RunResults({ controller, title, message, action }: RunResultsPro
   return (
     <Screen footer={footer}>
       <View className="grow items-center justify-center gap-1 pt-6">
-        {isPassed ? (
+        {isSuccess ? (
           <TileFan glyphs="잘했어" />
         ) : (
           <IconBadge icon="rotate-right" tone="warning" size={64} />
@@ -60,9 +69,9 @@ export function RunResults({ controller, title, message, action }: RunResultsPro
         <AppText role="heading" variant="title" className="mt-2 text-center">
           {title}
         </AppText>
-        <AppText color="muted" className="text-center">
+        <LetterText color="muted" className="text-center">
           {message}
-        </AppText>
+        </LetterText>
       </View>
       <View className="flex-row flex-wrap gap-2.5">
         <StatTile

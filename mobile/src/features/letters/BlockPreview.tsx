@@ -41,7 +41,8 @@ export function BlockPreview({ block }: BlockPreviewProps): ReactElement {
           />
         ))}
       </Svg>
-      <View className="flex-1 items-center gap-1.5">
+      {/* The minimum height keeps the letters below still when the play button is hidden. */}
+      <View className="min-h-36 flex-1 items-center justify-center gap-1.5">
         <View accessible className="items-center">
           <AppText isKorean variant="display" weight="bold">
             {spokenForm === block ? block : `${block} [${spokenForm}]`}

@@ -10,13 +10,12 @@ import { TILE_GAP } from '@/components/TileBoard';
 import { TitleHeader } from '@/components/TitleHeader';
 import { getLetters } from '@/content/letters';
 import type { Letter } from '@/domain/course/letter';
-import { useProgress } from '@/stores/useProgress';
 import { TONES } from '@/theme/tones';
 
 import { navigateBack } from '../shell/navigation';
 import { getLetterTone } from './getLetterTone';
 import { describeLetterSound, LETTER_GROUP_TITLES } from './letterText';
-import { DrillRow, PlaygroundRow } from './PracticeRows';
+import { DrillRow, PlaygroundRow, useDrillLetters } from './PracticeRows';
 import { useTileWidth } from './useTileWidth';
 
 const MIN_TILE_WIDTH = 62;
@@ -46,13 +45,11 @@ function ChartTile({ letter }: ChartTileProps): ReactElement {
 }
 
 export function LetterChartScreen(): ReactElement {
-  const { letterMissCounts } = useProgress().progress.course;
+  const drillLetters = useDrillLetters();
   return (
     <Screen header={<TitleHeader title="Letter chart" onBack={navigateBack} />}>
       <RowGroup>
-        {Object.keys(letterMissCounts).length > 0 && (
-          <DrillRow subtitle="A short drill, made for you" />
-        )}
+        {drillLetters.length > 0 && <DrillRow letters={drillLetters} />}
         <PlaygroundRow />
       </RowGroup>
       {Object.entries(LETTER_GROUP_TITLES).map(([group, title]) => (

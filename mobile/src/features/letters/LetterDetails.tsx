@@ -27,15 +27,17 @@ export function LetterDetails({ letter }: LetterDetailsProps): ReactElement {
     <>
       <Panel className="items-center px-4 pt-3">
         <StrokeAnimation letter={glyph} size={animationSize} />
-        <View className="mt-2 flex-row items-center gap-3 self-stretch border-t border-border py-3">
-          <View className="flex-1">
-            <AppText variant="title" accessibilityLabel={`Sound: ${describeLetterSound(letter)}`}>
-              {letter.sound}
-            </AppText>
-            <AppText variant="caption" color="muted">
-              Named {name} ({nameRomanization})
-            </AppText>
-          </View>
+        <AppText variant="caption" color="muted" className="text-center">
+          Named {name} ({nameRomanization})
+        </AppText>
+        <View className="mt-3 flex-row items-center gap-3 self-stretch border-t border-border py-3">
+          <AppText
+            variant="title"
+            accessibilityLabel={`Sound: ${describeLetterSound(letter)}`}
+            className="flex-1"
+          >
+            {letter.sound}
+          </AppText>
           <View className="items-center">
             <AppText isKorean variant="heading" weight="bold">
               {syllable}
@@ -51,14 +53,14 @@ export function LetterDetails({ letter }: LetterDetailsProps): ReactElement {
       <LetterTips letter={letter} />
       <Panel className="flex-row items-center gap-3 px-4 py-3">
         <View className="flex-1">
-          <AppText variant="caption" weight="heavy" color="muted">
+          <AppText isCompact variant="caption" weight="heavy" color="muted">
             In a word
           </AppText>
           <View className="flex-row flex-wrap items-center gap-x-3">
             <AppText isKorean weight="bold" size={30}>
               {example.spelling}
             </AppText>
-            <AppText color="muted">
+            <AppText isCompact color="muted">
               {example.romanization} · {example.meaning}
             </AppText>
           </View>

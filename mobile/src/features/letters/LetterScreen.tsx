@@ -10,6 +10,7 @@ import { Icon } from '@/components/Icon';
 import { RaisedPressable } from '@/components/RaisedPressable';
 import { Screen } from '@/components/Screen';
 import { TitleHeader } from '@/components/TitleHeader';
+import { useChangeAnnouncement } from '@/components/useAnnouncement';
 import { findLetter, getLetters } from '@/content/letters';
 import type { Letter } from '@/domain/course/letter';
 
@@ -21,8 +22,18 @@ import { TracingExercise } from './TracingExercise';
 import { useTracing } from './useTracing';
 
 const DIRECTIONS = {
-  previous: { offset: -1, label: 'Previous letter', icon: 'chevron-left', row: 'flex-row' },
-  next: { offset: 1, label: 'Next letter', icon: 'chevron-right', row: 'flex-row-reverse' },
+  previous: {
+    offset: -1,
+    label: 'Previous letter',
+    icon: 'chevron-left',
+    rowClassName: 'flex-row',
+  },
+  next: {
+    offset: 1,
+    label: 'Next letter',
+    icon: 'chevron-right',
+    rowClassName: 'flex-row-reverse',
+  },
 };
 
 interface AdjacentLetterButtonProps {
@@ -32,7 +43,7 @@ interface AdjacentLetterButtonProps {
 
 /** Wraps around at both ends of the chart. It replaces the page, so Back returns to the chart. */
 function AdjacentLetterButton({ letter, direction }: AdjacentLetterButtonProps): ReactElement {
-  const { offset, label, icon, row } = DIRECTIONS[direction];
+  const { offset, label, icon, rowClassName } = DIRECTIONS[direction];
   const letters = getLetters();
   const { glyph } = letters.at((letters.indexOf(letter) + offset) % letters.length) ?? letter;
   return (
@@ -40,7 +51,7 @@ function AdjacentLetterButton({ letter, direction }: AdjacentLetterButtonProps):
       accessibilityLabel={`${label}, ${glyph}`}
       onPress={() => router.setParams({ letter: glyph })}
       className="min-h-14 w-[54px]"
-      faceClassName={`items-center justify-center gap-0.5 rounded-tile border-border bg-surface ${row}`}
+      faceClassName={`items-center justify-center gap-0.5 rounded-tile border-border bg-surface ${rowClassName}`}
     >
       <Icon name={icon} size={13} />
       <AppText isKorean allowFontScaling={false} weight="bold" size={26}>
@@ -113,8 +124,10 @@ function LetterPage({ letter, isTracing, onTracingChange }: LetterPageProps): Re
 }
 
 export function LetterScreen(): ReactElement {
-  const letter = findLetter(useLocalSearchParams<{ letter: string }>().letter);
+  const glyph = useLocalSearchParams<{ letter: string }>().letter;
+  const letter = findLetter(glyph);
   const [isTracing, setIsTracing] = useState(false);
+  useChangeAnnouncement(`Letter ${glyph}`);
   if (!letter) {
     return <NotFoundScreen />;
   }

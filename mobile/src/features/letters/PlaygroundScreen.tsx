@@ -51,13 +51,20 @@ function SlotTab({ role, letter, isSelected, onPress }: SlotLetterProps): ReactE
       aria-selected={isSelected}
       accessibilityLabel={`${SLOTS[role].title}: ${letter || NO_FINAL_LABEL}`}
       onPress={onPress}
-      className="min-h-14 flex-1"
-      faceClassName={`flex-row flex-wrap content-center items-center justify-center gap-x-1 rounded-tile ${outlineClassName}`}
+      className="flex-1"
+      faceClassName={`items-center rounded-tile pt-1 ${outlineClassName}`}
     >
       <AppText variant="caption" weight="heavy" color={tone.textColor} isCompact>
         {SLOTS[role].title}
       </AppText>
-      <AppText isKorean allowFontScaling={false} weight="bold" size={26} color={tone.textColor}>
+      <AppText
+        isKorean
+        allowFontScaling={false}
+        weight="bold"
+        size={26}
+        color={tone.textColor}
+        className="-mt-1.5"
+      >
         {letter || '–'}
       </AppText>
     </RaisedPressable>

@@ -76,11 +76,11 @@ export function TracingExercise({ glyph, tracing }: TracingExerciseProps): React
       <View className="min-h-24 items-center gap-0.5">
         <View className="flex-row items-center gap-2">
           <Icon name={icon} color={textColor} />
-          <AppText variant="heading" color={textColor} className="shrink">
+          <AppText isCompact variant="heading" color={textColor} className="shrink">
             {title}
           </AppText>
         </View>
-        <AppText color="muted" className="text-center">
+        <AppText isCompact color="muted" className="text-center">
           {message}
         </AppText>
       </View>

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { Dimensions } from 'react-native';
+import { AccessibilityInfo, Dimensions } from 'react-native';
 
 import { getLetterStrokes } from '@/domain/strokes/getLetterStrokes';
 import { resampleStroke, type Stroke } from '@/domain/strokes/stroke';
@@ -65,6 +65,12 @@ describe('letter chart', () => {
     await pressButton('Back');
 
     expect(getPathname()).toBe('/letters');
+  });
+
+  it('announces the letter that a paging button opens', async () => {
+    await openRoute('/letters/ㄱ');
+    await pressLabel('Next letter, ㄴ');
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Letter ㄴ');
   });
 
   it('speaks a consonant in its syllable', async () => {

@@ -8,7 +8,7 @@ export const LETTER_GROUP_TITLES: Record<LetterGroup, string> = {
   tenseConsonant: 'Tense consonants',
 };
 
-/** "g / k" is "g or k", which a screen reader says correctly. */
+/** For a screen reader: "g / k" is "g or k". */
 export function describeLetterSound({ sound }: Letter): string {
   return sound.replace('/', 'or');
 }
