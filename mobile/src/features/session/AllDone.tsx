@@ -1,12 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
-import { Footer } from '@/components/Footer';
-import { Screen } from '@/components/Screen';
 import { useServices } from '@/stores/AppContext';
 import { useProgress } from '@/stores/useProgress';
 
+import { FallbackScreen } from '../shell/FallbackScreen';
 import { navigateHome } from '../shell/navigation';
 import { describeNextReview } from './describeNextReview';
 
@@ -15,19 +12,13 @@ export function AllDone(): ReactElement {
   const { progress, now } = useProgress();
   const limitNote = progress.settings.newPerDay === 0 ? ' New words are off in Settings.' : '';
   return (
-    <Screen
-      footer={
-        <Footer>
-          <Button label="Back to Home" onPress={navigateHome} />
-        </Footer>
-      }
-    >
-      <EmptyState
-        icon="mug-hot"
-        tone="success"
-        title="All done for today"
-        message={describeNextReview(progress.cards, now, locale) + limitNote}
-      />
-    </Screen>
+    <FallbackScreen
+      icon="mug-hot"
+      tone="success"
+      title="All done for today"
+      message={describeNextReview(progress.cards, now, locale) + limitNote}
+      actionLabel="Back to Home"
+      onAction={navigateHome}
+    />
   );
 }

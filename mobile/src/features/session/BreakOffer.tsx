@@ -6,6 +6,7 @@ import { Dialog } from '@/components/Dialog';
 import { useStores } from '@/stores/AppContext';
 
 import { formatCount } from '../formatting/formatText';
+import { useSessionAccess } from './useSessionAccess';
 
 interface BreakOfferProps {
   remainingCount: number;
@@ -17,6 +18,10 @@ export function BreakOffer({ remainingCount, onFinish }: BreakOfferProps): React
   const isVisible = useStore(sessionStore, (state) => state.breakOffer === 'visible');
   const { dismissBreakOffer } = sessionStore.getState();
   const shouldFinish = useRef(false);
+  const consequence =
+    useSessionAccess() === 'locked'
+      ? 'If you stop now, your next session needs an upgrade.'
+      : 'Stop now and they will wait for you.';
 
   return (
     <Dialog
@@ -24,7 +29,7 @@ export function BreakOffer({ remainingCount, onFinish }: BreakOfferProps): React
       icon="mug-hot"
       tone="success"
       title="That’s your ten minutes"
-      message={`${formatCount(remainingCount, 'card')} to go. Stop now and they will wait for you.`}
+      message={`${formatCount(remainingCount, 'card')} to go. ${consequence}`}
       onDismiss={dismissBreakOffer}
       onHidden={() => shouldFinish.current && onFinish()}
     >

@@ -20,7 +20,7 @@ export function BuildCard(props: BuildProps): ReactElement {
       header={header}
       footer={
         <CardFooter card={card} onKnown={onKnown}>
-          <Button label="Build it from memory" icon="cubes" onPress={() => setIsBuilding(true)} />
+          <Button label="Build it from memory" onPress={() => setIsBuilding(true)} />
         </CardFooter>
       }
     >

@@ -7,6 +7,7 @@ import { FeedbackPanel } from '@/components/FeedbackPanel';
 import { Panel } from '@/components/Panel';
 import { Screen } from '@/components/Screen';
 import { Shake } from '@/components/Shake';
+import { useAnnouncement } from '@/components/useAnnouncement';
 import { loadLevel } from '@/content/words';
 import { isRomanizationVisible } from '@/domain/progress/settings';
 import { createBuildBlocks, isBuildCorrect } from '@/domain/session/buildExercise';
@@ -41,6 +42,7 @@ export function BuildExercise({
   const [placedIndexes, setPlacedIndexes] = useState<number[]>([]);
   const [outcome, setOutcome] = useState<keyof typeof OUTCOME_TONES>('unchecked');
   const isComplete = placedIndexes.length === word.syllables.length;
+  useAnnouncement(`Put ${word.syllables.length} blocks in order: ${formatMeanings(word)}`);
 
   function toggleBlock(blockIndex: number): void {
     haptics.playHaptic('selection');
@@ -78,7 +80,7 @@ export function BuildExercise({
 
   return (
     <Screen header={header} footer={footer}>
-      <AppText role="heading" variant="heading">
+      <AppText isCompact role="heading" variant="heading">
         Put the blocks in order
       </AppText>
       <Panel className="flex-row items-center gap-3 p-4">

@@ -44,7 +44,7 @@ export function FreeSessionIntro({ onStart }: { onStart(): void }): ReactElement
         <Notice
           tone="warning"
           icon="shapes"
-          title="You’ll get more from it after the alphabet"
+          title="Best after the alphabet"
           message="The cards are written in Korean letters, and all six lessons are free."
         />
       ) : (

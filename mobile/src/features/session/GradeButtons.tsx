@@ -11,8 +11,8 @@ import { TONES } from '@/theme/tones';
 import { formatInterval } from '../formatting/formatText';
 import { GRADE_STYLES } from '../wordCard/gradeStyles';
 
-/** Four buttons share one row, which leaves little room for larger text. */
-const MAX_FONT_SCALE = 1.2;
+/** Four buttons share one row, so large text shrinks to fit on a narrow phone. */
+const FITTED_TEXT_PROPS = { isCompact: true, adjustsFontSizeToFit: true, numberOfLines: 1 };
 
 interface GradeButtonsProps {
   card: Card;
@@ -33,14 +33,16 @@ export function GradeButtons({ card, onGrade }: GradeButtonsProps): ReactElement
             accessibilityLabel={`${label}, next in ${interval}`}
             onPress={() => onGrade(grade)}
             className="min-h-16 flex-1"
-            faceClassName={`items-center justify-center rounded-tile py-1.5 ${outlineClassName}`}
+            faceClassName={`justify-center rounded-tile py-1.5 ${outlineClassName}`}
           >
-            <AppText weight="heavy" color={textColor} maxFontSizeMultiplier={MAX_FONT_SCALE}>
-              {label}
-            </AppText>
-            <AppText variant="small" color={textColor} maxFontSizeMultiplier={MAX_FONT_SCALE}>
-              {interval}
-            </AppText>
+            <View className="mx-1 items-center">
+              <AppText {...FITTED_TEXT_PROPS} weight="heavy" color={textColor}>
+                {label}
+              </AppText>
+              <AppText {...FITTED_TEXT_PROPS} variant="small" color={textColor}>
+                {interval}
+              </AppText>
+            </View>
           </RaisedPressable>
         );
       })}

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { AppText } from '@/components/AppText';
 import { TextButton } from '@/components/TextButton';
+import { useAnnouncement } from '@/components/useAnnouncement';
 import { isRomanizationVisible } from '@/domain/progress/settings';
 import type { Card } from '@/domain/scheduling/card';
 import type { Word } from '@/domain/words/word';
@@ -15,6 +16,7 @@ interface RomanizationProps {
 export function Romanization({ word, card }: RomanizationProps): ReactElement | null {
   const { romanizationMode } = useSettings();
   const [isPeeking, setIsPeeking] = useState(false);
+  useAnnouncement(isPeeking ? word.romanization : undefined);
 
   if (isPeeking || isRomanizationVisible(card, romanizationMode)) {
     return (

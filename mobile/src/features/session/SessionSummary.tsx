@@ -13,6 +13,7 @@ import { Screen } from '@/components/Screen';
 import { StatTile } from '@/components/StatTile';
 import { TextButton } from '@/components/TextButton';
 import { TileFan } from '@/components/TileFan';
+import { useAnnouncement } from '@/components/useAnnouncement';
 import { getWord } from '@/content/words';
 import { GRADES } from '@/domain/scheduling/card';
 import type { Session } from '@/domain/session/session';
@@ -34,7 +35,9 @@ interface SessionSummaryProps {
 function NewWordList({ wordIds }: { wordIds: readonly string[] }): ReactElement {
   return (
     <Panel className="gap-2 p-4">
-      <AppText variant="label">Words you met</AppText>
+      <AppText role="heading" variant="label">
+        Words you met
+      </AppText>
       <View className="flex-row flex-wrap gap-2">
         {wordIds.map((wordId) => (
           <View key={wordId} className="rounded-xl bg-brand-tint px-3 py-1.5">
@@ -56,6 +59,7 @@ export function SessionSummary({ session, onUndo }: SessionSummaryProps): ReactE
   const streakDayCount = getCurrentStreak(progress.dailyTotals, now.studyDay);
 
   useEffect(() => haptics.playHaptic('success'), [haptics]);
+  useAnnouncement('Session complete. Well done!');
 
   return (
     <Screen

@@ -44,7 +44,7 @@ export function WordFace({ word, card, isRevealed }: WordFaceProps): ReactElemen
       <View className="flex-row items-center justify-between gap-3">
         <Badge {...BADGES[card.state]} />
         {(isRevealed || needsContext) && (
-          <AppText variant="caption" color="muted">
+          <AppText isCompact variant="caption" color="muted">
             {word.pos}
           </AppText>
         )}
@@ -72,7 +72,7 @@ export function WordFace({ word, card, isRevealed }: WordFaceProps): ReactElemen
           <ExampleSentence word={word} />
         </>
       ) : (
-        <AppText variant="caption" color="muted" className="text-center">
+        <AppText isCompact variant="caption" color="muted" className="text-center">
           {card.state === 'new' ? 'Try reading it aloud.' : 'Say it aloud. What does it mean?'}
         </AppText>
       )}

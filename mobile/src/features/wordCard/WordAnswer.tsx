@@ -21,7 +21,7 @@ export function formatMeanings(word: Word): string {
 export function WordAnswer({ word }: WordAnswerProps): ReactElement {
   return (
     <View className="items-center gap-2">
-      <View className="flex-row items-center gap-3">
+      <View className="flex-row flex-wrap items-center justify-center gap-x-3 gap-y-1">
         <SpokenForm word={word} />
         <PlayButton utterance={getWordUtterance(word)} />
       </View>
