@@ -37,14 +37,14 @@ export function OfferOption({
       ) : (
         <View className="h-6 w-6 rounded-full border-2 border-muted" />
       )}
-      <AppText variant="label" weight="heavy">
+      <AppText isCompact variant="label" weight="heavy">
         {name}
       </AppText>
       <View className="grow items-end">
-        <AppText variant="label" weight="heavy">
+        <AppText isCompact variant="label" weight="heavy">
           {offer.price}
         </AppText>
-        <AppText variant="caption" color="muted">
+        <AppText isCompact variant="caption" color="muted">
           {period}
         </AppText>
       </View>

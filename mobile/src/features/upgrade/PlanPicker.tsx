@@ -23,13 +23,13 @@ interface PlanPickerProps extends PropsWithChildren {
 function LoadingOffers(): ReactElement {
   return (
     <View aria-busy className="grow items-center justify-center gap-3 py-8">
-      <ActivityIndicator size="large" color={useColors()['brand-text']} />
+      <ActivityIndicator aria-hidden size="large" color={useColors()['brand-text']} />
       <AppText color="muted">Loading prices…</AppText>
     </View>
   );
 }
 
-/** The children stand above the plans. */
+/** The children are shown above the plans. */
 export function PlanPicker({
   header,
   products,
@@ -67,7 +67,7 @@ export function PlanPicker({
       footer={
         <PurchaseFooter
           transaction={transaction}
-          product={selectedOffer?.product}
+          offer={selectedOffer}
           onReloadOffers={hasFailed ? reloadOffers : undefined}
         />
       }

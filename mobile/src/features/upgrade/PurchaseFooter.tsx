@@ -1,22 +1,29 @@
-import { type ReactElement } from 'react';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Footer } from '@/components/Footer';
-import { Notice } from '@/components/Notice';
+import { Icon } from '@/components/Icon';
 import { useAnnouncement } from '@/components/useAnnouncement';
-import type { Product } from '@/domain/entitlement/entitlement';
+import type { ProductOffer } from '@/services/billing';
 
 import { PRODUCT_TEXTS } from './productTexts';
 import type { Transaction, TransactionStatus } from './useTransaction';
 
-export const UNAVAILABLE_NOTICE = {
+interface NoticeContent {
+  icon: string;
+  title: string;
+  message: string;
+}
+
+export const UNAVAILABLE_NOTICE: NoticeContent = {
   icon: 'store-slash',
   title: 'Store not available',
   message: 'Check your connection, then try again.',
 };
 
-const NOTICES: Partial<Record<TransactionStatus, typeof UNAVAILABLE_NOTICE>> = {
+const NOTICES: Partial<Record<TransactionStatus, NoticeContent>> = {
   unavailable: UNAVAILABLE_NOTICE,
   nothingToRestore: {
     icon: 'circle-info',
@@ -25,46 +32,69 @@ const NOTICES: Partial<Record<TransactionStatus, typeof UNAVAILABLE_NOTICE>> = {
   },
 };
 
+/** Unlike `Notice`, its text is compact: the footer does not scroll, and would cover the plans. */
+function FooterNotice({ icon, title, message }: NoticeContent): ReactElement {
+  return (
+    <View accessible className="rounded-tile bg-warning-tint px-4 py-2">
+      <View className="flex-row items-center gap-2">
+        <Icon name={icon} size={14} color="warning-text" />
+        <AppText isCompact variant="caption" weight="heavy" color="warning-text" className="shrink">
+          {title}
+        </AppText>
+      </View>
+      <AppText isCompact variant="caption">
+        {message}
+      </AppText>
+    </View>
+  );
+}
+
 interface PurchaseFooterProps {
   transaction: Transaction;
   /** Undefined until the store has listed its prices. */
-  product: Product | undefined;
+  offer: ProductOffer | undefined;
   /** Given when the prices failed to load. */
   onReloadOffers: (() => void) | undefined;
 }
 
-function MainButton({ transaction, product, onReloadOffers }: PurchaseFooterProps): ReactElement {
+function MainButton({ transaction, offer, onReloadOffers }: PurchaseFooterProps): ReactElement {
   if (transaction.isPending) {
     const label = transaction.status === 'restoring' ? 'Restoring…' : 'Purchasing…';
-    return <Button isBusy label={label} onPress={transaction.retryTransaction} />;
+    return <Button isBusy label={label} onPress={() => undefined} />;
   }
-  if (onReloadOffers || transaction.status === 'unavailable') {
-    return <Button label="Try again" onPress={onReloadOffers ?? transaction.retryTransaction} />;
+  if (onReloadOffers) {
+    return <Button label="Try again" onPress={onReloadOffers} />;
   }
   return (
     <Button
-      label={product ? `Buy ${product}` : 'Buy'}
-      isDisabled={!product}
-      onPress={() => product && transaction.startTransaction(product)}
+      label={offer ? `Buy ${offer.product}` : 'Buy'}
+      isDisabled={!offer}
+      onPress={() => offer && transaction.startTransaction(offer.product)}
     />
   );
 }
 
-export function PurchaseFooter(props: PurchaseFooterProps): ReactElement {
-  const { transaction, product, onReloadOffers } = props;
-  const notice = NOTICES[transaction.status];
-  // When the prices failed to load, the same words already stand in their place.
-  const isNoticeRepeated = notice === UNAVAILABLE_NOTICE && onReloadOffers !== undefined;
+/** Repeats the price, because large text can push the selected plan out of view. */
+function describeTerms({ product, price }: ProductOffer): string {
+  const { period, terms } = PRODUCT_TEXTS[product];
+  return `${price} ${period}. ${terms}`;
+}
 
-  useAnnouncement(notice ? `${notice.title}. ${notice.message}` : undefined);
+export function PurchaseFooter(props: PurchaseFooterProps): ReactElement {
+  const { transaction, offer, onReloadOffers } = props;
+  // `PlanPicker` shows this one in place of the prices.
+  const offersNotice = onReloadOffers && UNAVAILABLE_NOTICE;
+  const notice = NOTICES[transaction.status] ?? offersNotice;
+
+  useAnnouncement(notice && `${notice.title}. ${notice.message}`);
 
   return (
     <Footer>
-      {notice && !isNoticeRepeated && <Notice tone="warning" {...notice} />}
+      {notice && notice !== offersNotice && <FooterNotice {...notice} />}
       <MainButton {...props} />
-      {product && (
+      {offer && (
         <AppText isCompact variant="small" color="muted" className="text-center">
-          {PRODUCT_TEXTS[product].terms}
+          {describeTerms(offer)}
         </AppText>
       )}
     </Footer>

@@ -22,9 +22,14 @@ interface UpgradeIntroProps {
 export function UpgradeIntro({ title, hasBenefits }: UpgradeIntroProps): ReactElement {
   const isTall = useWindowDimensions().height >= MIN_DECORATED_HEIGHT;
   return (
-    <View className="items-center gap-3 pb-1">
+    <View className="grow items-center justify-center gap-3 pb-1">
       {isTall && <TileFan glyphs="한국어" />}
-      <AppText role="heading" variant={isTall ? 'title' : 'heading'} className="text-center">
+      <AppText
+        isCompact
+        role="heading"
+        variant={isTall ? 'title' : 'heading'}
+        className="text-center"
+      >
         {title}
       </AppText>
       {hasBenefits && (
@@ -32,7 +37,9 @@ export function UpgradeIntro({ title, hasBenefits }: UpgradeIntroProps): ReactEl
           {BENEFITS.map((benefit) => (
             <View key={benefit} className="flex-row items-center gap-2.5">
               <Icon name="check" size={15} color="success-text" />
-              <AppText className="shrink">{benefit}</AppText>
+              <AppText isCompact className="shrink">
+                {benefit}
+              </AppText>
             </View>
           ))}
         </View>

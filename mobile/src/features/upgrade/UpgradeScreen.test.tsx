@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { AccessibilityInfo } from 'react-native';
 
 import type { Product } from '@/domain/entitlement/entitlement';
 import { MINUTE_MS } from '@/domain/time/studyDay';
@@ -63,13 +64,23 @@ describe('prices', () => {
     await pressButton('Try again');
     expect(await screen.findByText('$29.99')).toBeOnTheScreen();
   });
+
+  it('tells a screen reader that they failed to load', async () => {
+    services.billing.failureMode = 'offline';
+
+    await openUpgrade();
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      expect.stringContaining(UNAVAILABLE_TEXT),
+    );
+  });
 });
 
 describe('buying', () => {
   it('buys the selected plan and returns to the opening screen', async () => {
     const app = await openUpgrade();
     fireEvent.press(screen.getByText('Monthly'));
-    expect(screen.getByText('Renews every month until you cancel.')).toBeOnTheScreen();
+    expect(screen.getByText('$4.99 per month. Renews until you cancel.')).toBeOnTheScreen();
 
     await pressButton('Buy monthly');
 
@@ -108,7 +119,7 @@ describe('buying', () => {
     expect(screen.getByText(UNAVAILABLE_TEXT)).toBeOnTheScreen();
 
     services.billing.failureMode = 'none';
-    await pressButton('Try again');
+    await pressButton('Buy yearly');
 
     expect(getEntitlement(app.stores)).toMatchObject({ product: 'yearly', active: true });
   });
@@ -161,6 +172,16 @@ it('says when there is nothing to restore', async () => {
   await pressButton('Restore');
 
   expect(screen.getByText('Nothing to restore')).toBeOnTheScreen();
+});
+
+it('keeps the plan on sale after a failed restore', async () => {
+  await openUpgrade();
+  services.billing.failureMode = 'refuse';
+
+  await pressButton('Restore');
+
+  expect(screen.getByText(UNAVAILABLE_TEXT)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Buy yearly')).toBeEnabled();
 });
 
 describe('with an earlier purchase', () => {

@@ -8,7 +8,7 @@ interface ProductText {
 }
 
 export const PRODUCT_TEXTS: Record<Product, ProductText> = {
-  monthly: { name: 'Monthly', period: 'per month', terms: 'Renews every month until you cancel.' },
-  yearly: { name: 'Yearly', period: 'per year', terms: 'Renews every year until you cancel.' },
-  lifetime: { name: 'Lifetime', period: 'once', terms: 'One payment. Nothing renews.' },
+  monthly: { name: 'Monthly', period: 'per month', terms: 'Renews until you cancel.' },
+  yearly: { name: 'Yearly', period: 'per year', terms: 'Renews until you cancel.' },
+  lifetime: { name: 'Lifetime', period: 'once', terms: 'Nothing renews.' },
 };

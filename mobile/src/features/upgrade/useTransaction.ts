@@ -15,7 +15,6 @@ export interface Transaction {
   status: TransactionStatus;
   isPending: boolean;
   startTransaction(request: TransactionRequest): void;
-  retryTransaction(): void;
   clearStatus(): void;
 }
 
@@ -23,7 +22,7 @@ export interface Transaction {
 export function useTransaction(): Transaction {
   const { purchaseProduct, restorePurchase } = useStores().entitlementStore.getState();
   const [status, setStatus] = useState<TransactionStatus>('idle');
-  const latestAttempt = useRef<{ request: TransactionRequest } | null>(null);
+  const latestAttemptId = useRef(0);
   const isPending = status === 'purchasing' || status === 'restoring';
 
   // The store's sheet takes the app out of the foreground, so time spent in it does not count.
@@ -31,11 +30,11 @@ export function useTransaction(): Transaction {
   useForegroundTimeout(isPending, STORE_TIMEOUT_MS, showTimeout);
 
   async function runTransaction(request: TransactionRequest): Promise<void> {
-    const attempt = { request };
-    latestAttempt.current = attempt;
+    latestAttemptId.current += 1;
+    const attemptId = latestAttemptId.current;
     setStatus(request === 'restore' ? 'restoring' : 'purchasing');
     const outcome = await (request === 'restore' ? restorePurchase() : purchaseProduct(request));
-    if (outcome === 'entitled' || latestAttempt.current === attempt) {
+    if (outcome === 'entitled' || latestAttemptId.current === attemptId) {
       setStatus(outcome);
     }
   }
@@ -44,11 +43,6 @@ export function useTransaction(): Transaction {
     status,
     isPending,
     startTransaction: (request) => void runTransaction(request),
-    retryTransaction() {
-      if (latestAttempt.current) {
-        void runTransaction(latestAttempt.current.request);
-      }
-    },
     clearStatus: () => setStatus('idle'),
   };
 }
