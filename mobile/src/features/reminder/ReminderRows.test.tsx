@@ -86,7 +86,7 @@ it('stays off after a refusal and says why', async () => {
   expect(screen.getByText(NOTICE_TITLE)).toBeOnTheScreen();
 });
 
-it("opens the phone's settings from the note", async () => {
+it("opens the phone's settings from the notice", async () => {
   const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
   await renderAfterRefusal();
 
@@ -95,7 +95,7 @@ it("opens the phone's settings from the note", async () => {
   expect(openSettings).toHaveBeenCalledTimes(1);
 });
 
-it('keeps the note when closing the prompt returns the app to the foreground', async () => {
+it('keeps the notice when closing the prompt returns the app to the foreground', async () => {
   await renderAfterRefusal();
 
   await setAppState('active');

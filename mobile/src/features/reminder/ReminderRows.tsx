@@ -83,7 +83,7 @@ export function ReminderRows(): ReactElement {
         icon="bell"
         tone="warning"
         title="Daily reminder"
-        subtitle="Skipped on days you’ve already studied"
+        subtitle="Skipped once you’ve studied."
         isOn={isReminderOn}
         onChange={(isOn) => void toggleReminder(isOn)}
       />

@@ -31,8 +31,9 @@ interface ReminderTimeRowProps {
 /** Android has its own time dialog. The iOS picker is a view, shown here in a sheet. */
 export function ReminderTimeRow({ minuteOfDay, onChange }: ReminderTimeRowProps): ReactElement {
   const { locale, crashReporter } = useServices();
-  const [isSheetVisible, setSheetVisible] = useState(false);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
   const [draftMinuteOfDay, setDraftMinuteOfDay] = useState(minuteOfDay);
+  const closeSheet = (): void => setIsSheetVisible(false);
 
   function openPicker(): void {
     if (Platform.OS === 'android') {
@@ -44,13 +45,13 @@ export function ReminderTimeRow({ minuteOfDay, onChange }: ReminderTimeRowProps)
       });
     } else {
       setDraftMinuteOfDay(minuteOfDay);
-      setSheetVisible(true);
+      setIsSheetVisible(true);
     }
   }
 
   function saveDraft(): void {
     onChange(draftMinuteOfDay);
-    setSheetVisible(false);
+    closeSheet();
   }
 
   return (
@@ -67,7 +68,7 @@ export function ReminderTimeRow({ minuteOfDay, onChange }: ReminderTimeRowProps)
         icon="clock"
         tone="warning"
         title={`Remind me at ${formatMinuteOfDay(draftMinuteOfDay, locale)}`}
-        onDismiss={() => setSheetVisible(false)}
+        onDismiss={closeSheet}
       >
         <View className="items-center">
           <DateTimePicker
@@ -78,7 +79,7 @@ export function ReminderTimeRow({ minuteOfDay, onChange }: ReminderTimeRowProps)
           />
         </View>
         <Button label="Save" onPress={saveDraft} />
-        <TextButton label="Cancel" onPress={() => setSheetVisible(false)} />
+        <TextButton label="Cancel" onPress={closeSheet} />
       </Dialog>
     </>
   );

@@ -14,7 +14,7 @@ import { LIBRARY_LICENSE, LIBRARY_NAMES } from './libraries';
 
 function Paragraph({ children }: PropsWithChildren): ReactElement {
   return (
-    <AppText selectable variant="caption" color="muted">
+    <AppText isCompact selectable variant="caption" color="muted">
       {children}
     </AppText>
   );
@@ -22,7 +22,7 @@ function Paragraph({ children }: PropsWithChildren): ReactElement {
 
 function KoreanName({ children }: PropsWithChildren): ReactElement {
   return (
-    <AppText isKorean variant="caption" weight="bold">
+    <AppText isCompact isKorean variant="caption" weight="bold">
       {children}
     </AppText>
   );

@@ -68,7 +68,7 @@ export function DailyLimitRow({ newPerDay, paceMs, onChange }: DailyLimitRowProp
             onPress={() => onChange(newPerDay + 1)}
           />
         </View>
-        <View role="radiogroup" className="gap-2">
+        <View role="radiogroup" accessibilityLabel={TITLE} className="gap-2">
           {PRESET_ROWS.map((presets) => (
             <View key={presets[0]} className="flex-row gap-2">
               {presets.map((preset) => (

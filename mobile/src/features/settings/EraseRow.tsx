@@ -106,7 +106,13 @@ export function EraseRow(): ReactElement {
           />
         </View>
         <View className="flex-row flex-wrap gap-2.5">
-          <Button label="Cancel" variant="secondary" onPress={dismissDialog} className="grow" />
+          <Button
+            label="Cancel"
+            variant="secondary"
+            isDisabled={isCommitted}
+            onPress={dismissDialog}
+            className="grow"
+          />
           <Button
             label="Erase"
             variant="danger"

@@ -39,11 +39,13 @@ function SummaryCard({ title, tone, summary, caption }: SummaryCardProps): React
       tone={tone}
       className="flex-1 gap-1 p-3"
     >
-      <AppText weight="heavy">{title}</AppText>
-      <AppText variant="caption" weight="bold">
+      <AppText isCompact weight="heavy">
+        {title}
+      </AppText>
+      <AppText isCompact variant="caption" weight="bold">
         {lines.join('\n')}
       </AppText>
-      <AppText variant="small" color="muted">
+      <AppText isCompact variant="small" color="muted">
         {caption}
       </AppText>
     </Panel>

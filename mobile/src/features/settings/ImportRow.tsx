@@ -26,13 +26,14 @@ function getDialogHeading(state: ImportState): DialogHeading {
   switch (state.step) {
     case 'idle':
     case 'picking':
-    case 'validating':
       return {
         icon: ICON,
         title: TITLE,
         message:
           'Choose a file made with Export progress. You’ll see what it holds before anything changes.',
       };
+    case 'validating':
+      return { icon: ICON, title: TITLE, message: 'Nothing changes until you confirm.' };
     case 'pickerFailed':
       return {
         ...FAILURE_STYLE,
@@ -76,7 +77,14 @@ interface ImportStepProps {
 
 function ImportStep({ flow, onClose }: ImportStepProps): ReactElement {
   const { state, chooseFile, importFile } = flow;
-  const cancelButton = <Button label="Cancel" variant="secondary" onPress={onClose} />;
+  const cancelButton = (
+    <Button
+      label="Cancel"
+      variant="secondary"
+      isDisabled={state.step === 'picking'}
+      onPress={onClose}
+    />
+  );
   switch (state.step) {
     case 'validating':
       return <TaskProgress label="Checking the file…" fraction={state.fraction} />;
@@ -116,7 +124,7 @@ export function ImportRow(): ReactElement {
   const flow = useImport();
   const [isOpen, setIsOpen] = useState(false);
   const heading = getDialogHeading(flow.state);
-  const announcement = heading.title === TITLE ? undefined : `${heading.title} ${heading.message}`;
+  const announcement = heading.title === TITLE ? undefined : `${heading.title}\n${heading.message}`;
 
   useAnnouncement(announcement);
 

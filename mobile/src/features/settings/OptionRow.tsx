@@ -23,16 +23,15 @@ function OptionCard({ option, isSelected, onPress }: OptionCardProps): ReactElem
     <RaisedPressable
       role="radio"
       aria-checked={isSelected}
-      accessibilityLabel={option.label}
-      accessibilityHint={option.description}
+      accessibilityLabel={`${option.label}. ${option.description}`}
       onPress={onPress}
       faceClassName={`flex-row items-center gap-3 rounded-tile px-4 py-2 ${outlineClassName}`}
     >
       <View className="flex-1">
-        <AppText weight="heavy" color={textColor}>
+        <AppText isCompact weight="heavy" color={textColor}>
           {option.label}
         </AppText>
-        <AppText variant="caption" color="muted">
+        <AppText isCompact variant="caption" color="muted">
           {option.description}
         </AppText>
       </View>
@@ -79,7 +78,7 @@ export function OptionRow<Value>({
         message={explanation}
         onDismiss={closeDialog}
       >
-        <View role="radiogroup" className="gap-2">
+        <View role="radiogroup" accessibilityLabel={title} className="gap-2">
           {options.map((option) => (
             <OptionCard
               key={option.label}

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createPickedFile, editFixture, VERSION_1_TEXT } from '../../../test/progressFiles';
 import { advanceTimers } from '../../../test/renderApp';
-import { openSettings, pressControl } from '../../../test/settingsScreen';
+import { openSettings, pressControl, typeConfirmation } from '../../../test/settingsScreen';
 import { getProgress, getWordCard, readSnapshot } from '../../../test/stores';
 
 async function chooseFile(file: ReturnType<typeof createPickedFile> | undefined) {
@@ -43,9 +43,11 @@ describe('settings', () => {
   it('stores the starting level, romanization mode and autoplay', async () => {
     const { stores } = await openSettings();
 
-    for (const label of ['Starting level', 'TOPIK 3', 'Romanization', 'Never', 'Autoplay audio']) {
-      await pressControl(label);
-    }
+    await pressControl('Starting level');
+    await pressControl('TOPIK 3. Intermediate, 1,655 words.');
+    await pressControl('Romanization');
+    await pressControl('Never. Hidden on every card.');
+    await pressControl('Autoplay audio');
 
     expect((await readSnapshot(stores)).settings).toMatchObject({
       startLevel: 3,
@@ -84,7 +86,7 @@ describe('export', () => {
 
     const [, text] = services.files.shareJsonFile.mock.calls[0];
     expect(JSON.parse(text)).toMatchObject(await readSnapshot(stores));
-    expect(screen.queryByText('Preparing your file…')).toBeNull();
+    expect(screen.queryByLabelText('Preparing your file…')).toBeNull();
   });
 
   it('keeps the dialog open while the share sheet is shown', async () => {
@@ -95,7 +97,7 @@ describe('export', () => {
     await pressControl('Save or share file');
     await advanceTimers(1000);
 
-    expect(screen.getByText('Preparing your file…')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Preparing your file…')).toBeOnTheScreen();
   });
 
   it('shows a failure', async () => {
@@ -166,6 +168,16 @@ describe('import', () => {
     expect(services.crashReporter.reportError).not.toHaveBeenCalled();
   });
 
+  it('disables Cancel while the picker is open', async () => {
+    const { services } = await openSettings();
+    services.files.pickFile.mockReturnValue(new Promise(() => undefined));
+
+    await pressControl('Import progress');
+    await pressControl('Choose file');
+
+    expect(screen.getByLabelText('Cancel')).toBeDisabled();
+  });
+
   it('shows a failure of the picker', async () => {
     const { services } = await openSettings();
     services.files.pickFile.mockRejectedValue(new Error('No activity found.'));
@@ -187,4 +199,15 @@ describe('import', () => {
 
     expect(screen.getByText('Progress imported')).toBeOnTheScreen();
   });
+});
+
+it('disables Cancel while an erase is running', async () => {
+  const { stores } = await openSettings();
+  const { repository } = stores.storageStore.getState();
+  jest.spyOn(repository, 'replaceProgress').mockReturnValue(new Promise(() => undefined));
+  await typeConfirmation('ERASE');
+
+  await pressControl('Erase');
+
+  expect(screen.getByLabelText('Cancel')).toBeDisabled();
 });

@@ -16,7 +16,7 @@ export function TaskProgress({ label, fraction }: TaskProgressProps): ReactEleme
   return (
     <View className="gap-3 py-6">
       <ProgressBar fraction={fraction} accessibilityLabel={label} tone="brand" />
-      <AppText weight="bold" color="muted" className="text-center">
+      <AppText aria-hidden isCompact weight="bold" color="muted" className="text-center">
         {label}
       </AppText>
     </View>

@@ -1,6 +1,7 @@
-/** The main packages in the app. A test compares this with each one's package.json. */
+/** A test compares this with the package.json of each library. */
 export const LIBRARY_LICENSE = 'MIT';
 
+/** The main packages in the app. */
 export const LIBRARY_NAMES = [
   '@bugsnag/expo',
   '@expo/vector-icons',
