@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
-import { ActivityIndicator, Pressable, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
@@ -10,12 +10,12 @@ import type { SoundRuleId } from '@/domain/pronunciation/soundChange';
 import { getTodaySummary } from '@/domain/statistics/todaySummary';
 import type { Word } from '@/domain/words/word';
 import { useProgress } from '@/stores/useProgress';
-import { useColors } from '@/theme/useColors';
 
 import { getWordUtterance } from '../audio/audioHooks';
 import { PlayButton } from '../audio/PlayButton';
 import { SpokenForm } from '../wordCard/SpokenForm';
 import { formatMeanings } from '../wordCard/WordAnswer';
+import { Spinner } from '../words/Spinner';
 import { advanceExampleSearch, startExampleSearch, type ExampleSearch } from './exampleSearch';
 
 const WORD_SIZE = 20;
@@ -64,7 +64,7 @@ function ExampleRow({ word }: ExampleRowProps): ReactElement {
             </AppText>
             <SpokenForm word={word} size={WORD_SIZE} />
           </View>
-          <AppText variant="caption" color="muted">
+          <AppText isCompact variant="caption" color="muted">
             {meanings} · Level {word.topikLevel}
           </AppText>
         </View>
@@ -84,18 +84,13 @@ interface ExampleWordsProps {
 }
 
 export function ExampleWords({ ruleId }: ExampleWordsProps): ReactElement {
-  const colors = useColors();
   const { words, pendingLevels } = useExampleSearch(ruleId);
   return (
     <RowGroup title="More words like this">
       {words.map((word) => (
         <ExampleRow key={word.id} word={word} />
       ))}
-      {pendingLevels.length > 0 && (
-        <View className="py-6">
-          <ActivityIndicator accessibilityLabel="Finding words" color={colors.muted} />
-        </View>
-      )}
+      {pendingLevels.length > 0 && <Spinner accessibilityLabel="Finding words" />}
     </RowGroup>
   );
 }

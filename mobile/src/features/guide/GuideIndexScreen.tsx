@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
+import { LetterText } from '@/components/LetterText';
 import { RaisedPressable } from '@/components/RaisedPressable';
 import { Screen } from '@/components/Screen';
 import { TitleHeader } from '@/components/TitleHeader';
@@ -43,9 +44,9 @@ function RuleCard({ ruleId }: RuleCardProps): ReactElement {
         <AppText isCompact variant="label" weight="heavy">
           {title}
         </AppText>
-        <AppText isCompact variant="caption" color="muted">
+        <LetterText isCompact variant="caption" color="muted">
           {summary}
-        </AppText>
+        </LetterText>
       </View>
       <Icon name="chevron-right" size={14} />
     </RaisedPressable>

@@ -9,6 +9,7 @@ import { LetterText } from '@/components/LetterText';
 import { Panel } from '@/components/Panel';
 import { Screen } from '@/components/Screen';
 import { TitleHeader } from '@/components/TitleHeader';
+import { useChangeAnnouncement } from '@/components/useAnnouncement';
 import { SOUND_RULE_IDS, type SoundRuleId } from '@/domain/pronunciation/soundChange';
 import { SOUND_GUIDE, type SoundPattern } from '@/domain/pronunciation/soundGuide';
 
@@ -28,7 +29,7 @@ function PatternRow({ spelled, spoken }: SoundPattern): ReactElement {
     <View
       accessible
       accessibilityLabel={`${spelled} is said ${spoken}`}
-      className="flex-row items-center gap-4"
+      className="flex-row items-center gap-2"
     >
       <AppText isCompact isKorean weight="bold" size={PATTERN_SIZE} className="flex-1 text-right">
         {spelled}
@@ -59,7 +60,7 @@ function GuidePage({ ruleId }: GuidePageProps): ReactElement {
   useStopAudioOnBlur();
   return (
     <Screen header={<TitleHeader title={title} onBack={navigateBack} />}>
-      <AppText variant="label">{summary}</AppText>
+      <LetterText variant="label">{summary}</LetterText>
       <Panel className="gap-3 p-4">
         <View className="flex-row items-center gap-3">
           <View className="flex-1">
@@ -73,7 +74,7 @@ function GuidePage({ ruleId }: GuidePageProps): ReactElement {
           </View>
           <PlayButton utterance={utterance} accessibilityLabel={`Play ${example.spelling}`} />
         </View>
-        <View className="gap-1 rounded-tile bg-brand-tint p-3">
+        <View className="gap-1 rounded-tile bg-brand-tint px-2 py-3">
           {patterns.map((pattern) => (
             <PatternRow key={pattern.spelled} {...pattern} />
           ))}
@@ -98,5 +99,7 @@ function GuidePage({ ruleId }: GuidePageProps): ReactElement {
 export function GuidePageScreen(): ReactElement {
   const params = useLocalSearchParams<{ ruleId: string }>();
   const ruleId = SOUND_RULE_IDS.find((candidate) => candidate === params.ruleId);
+  // "Next" replaces the page without a navigation, which a screen reader would not notice.
+  useChangeAnnouncement(ruleId ? SOUND_GUIDE[ruleId].title : '');
   return ruleId ? <GuidePage key={ruleId} ruleId={ruleId} /> : <NotFoundScreen />;
 }

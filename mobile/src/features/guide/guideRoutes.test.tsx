@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { loadLevel } from '@/content/words';
 import { findExampleWords } from '@/domain/pronunciation/findExampleWords';
@@ -24,6 +25,14 @@ describe('sound guide', () => {
     await pressButton('Linking');
     await pressButton('Next: Seven final sounds');
     expect(getPathname()).toBe('/guide/codaNeutralization');
+  });
+
+  it('tells a screen reader the title of the next rule', async () => {
+    await openAtLevel3('/guide/resyllabification');
+    await pressButton('Next: Seven final sounds');
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'Seven final sounds',
+    );
   });
 
   it('plays the spoken form of an example from the current level', async () => {

@@ -11,7 +11,7 @@ export function Spinner({ accessibilityLabel }: SpinnerProps): ReactElement {
   const color = useColors()['brand-text'];
   return (
     <View className="items-center py-6">
-      <ActivityIndicator accessibilityLabel={accessibilityLabel} color={color} />
+      <ActivityIndicator accessible accessibilityLabel={accessibilityLabel} color={color} />
     </View>
   );
 }

@@ -75,7 +75,7 @@ export function WordsScreen(): ReactElement {
     <>
       <WordFilters filter={filter} onChange={setFilter} />
       {words.length > 0 && (
-        <AppText variant="caption" color="muted" className="px-6 pb-2">
+        <AppText isCompact variant="caption" color="muted" className="px-6 pb-2">
           {countLabel}
         </AppText>
       )}

@@ -1,4 +1,4 @@
-import { type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -58,10 +58,15 @@ export function LookupButton({ status, onPress }: LookupButtonProps): ReactEleme
         )}
       </View>
       <View className="flex-1">
-        <AppText variant="label" weight="heavy" color={status === 'offline' ? 'muted' : 'ink'}>
+        <AppText
+          isCompact
+          variant="label"
+          weight="heavy"
+          color={status === 'offline' ? 'muted' : 'ink'}
+        >
           {LABEL}
         </AppText>
-        <AppText variant="caption" color={color}>
+        <AppText isCompact variant="caption" color={color}>
           {caption}
         </AppText>
       </View>

@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { createFakeServices } from '../../../../test/fakes/createFakeServices';
 import {
@@ -45,6 +46,14 @@ it('requests definitions on a press only, and replaces the cached entry', async 
   expect(screen.getByText(SERVER_TEXT)).toBeOnTheScreen();
   expect(screen.queryByText(CACHED_TEXT)).toBeNull();
   expect((await readCache())?.definitions).toEqual(CANNED_DEFINITIONS);
+});
+
+it('tells a screen reader that the definitions have loaded', async () => {
+  await openWord();
+
+  await pressControls(BUTTON_LABEL);
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Definitions loaded');
 });
 
 it('is busy for 8 seconds, then fails without a retry', async () => {

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Panel } from '@/components/Panel';
+import { useAnnouncement } from '@/components/useAnnouncement';
 import type { Definition } from '@/domain/definitions/definitionCache';
 import { formatTimestamp } from '@/features/formatting/formatDates';
 import { useServices } from '@/stores/AppContext';
@@ -44,6 +45,7 @@ interface MoreDefinitionsProps {
 export function MoreDefinitions({ wordId }: MoreDefinitionsProps): ReactElement {
   const { clock, locale } = useServices();
   const { status, entry, requestDefinitions } = useDefinitions(wordId);
+  useAnnouncement(status === 'loaded' ? 'Definitions loaded' : undefined);
   return (
     <>
       {status !== 'loaded' && <LookupButton status={status} onPress={requestDefinitions} />}

@@ -26,10 +26,10 @@ function ReviewRow({ review }: { review: ReviewLog }): ReactElement {
   return (
     <View accessible className="flex-row items-center gap-3 py-1.5">
       <View className="flex-1">
-        <AppText weight="bold">
+        <AppText isCompact weight="bold">
           {formatTimestamp(reviewedAt, clock.timeZone, 'date', locale)}
         </AppText>
-        <AppText variant="caption" color="muted">
+        <AppText isCompact variant="caption" color="muted">
           {KIND_LABELS[kind]} · next in {interval}
         </AppText>
       </View>
@@ -73,8 +73,18 @@ export function ReviewHistory({ card }: ReviewHistoryProps): ReactElement {
     const loadPage = (): void => void history.fetchNextPage();
     if (history.isError) {
       return (
-        <Notice tone="danger" icon="triangle-exclamation" title="Couldn’t open the history">
-          <TextButton label="Try again" color="danger-text" onPress={loadPage} />
+        <Notice
+          isAnnounced
+          tone="danger"
+          icon="triangle-exclamation"
+          title="Couldn’t open the history"
+        >
+          <TextButton
+            label="Try again"
+            color="danger-text"
+            className="-mb-2 self-start"
+            onPress={loadPage}
+          />
         </Notice>
       );
     }

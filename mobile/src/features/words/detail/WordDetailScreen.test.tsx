@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { loadLevel } from '@/content/words';
 import type { Grade } from '@/domain/scheduling/card';
@@ -98,6 +99,14 @@ describe('actions', () => {
     await pressControls('Unmark as known');
 
     expect(getWordCard(await launchStores(services), FIRST_WORD.id).state).toBe('new');
+  });
+
+  it('tells a screen reader the state that an action leads to', async () => {
+    await openWord(FIRST_WORD.id);
+
+    await pressControls('Mark as known');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('사랑: Known');
   });
 
   it('restores the due date when the marking of a scheduled word is undone', async () => {

@@ -7,6 +7,7 @@ import { DoubleTapGuard } from '@/components/DoubleTapGuard';
 import { Footer } from '@/components/Footer';
 import { Screen } from '@/components/Screen';
 import { TitleHeader } from '@/components/TitleHeader';
+import { useChangeAnnouncement } from '@/components/useAnnouncement';
 import { findWord } from '@/content/words';
 import { getCard } from '@/domain/progress/progress';
 import { isScheduled } from '@/domain/scheduling/card';
@@ -35,6 +36,7 @@ function WordDetail({ word }: { word: Word }): ReactElement {
   );
   useStopAudioOnBlur();
   useWordQueryReset();
+  useChangeAnnouncement(`${word.spelling}: ${STATE_STYLES[card.state].label}`);
 
   // Unmarking makes a card new, so a second tap would discard its schedule; an undo restores it.
   const canUndo = restorableCards.some(isScheduled);

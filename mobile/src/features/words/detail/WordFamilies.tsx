@@ -37,10 +37,10 @@ function FamilyPanel({ family, cards }: FamilyPanelProps): ReactElement {
           </HanjaText>
         </View>
         <View className="flex-1">
-          <AppText variant="label" weight="heavy">
+          <AppText isCompact role="heading" variant="label" weight="heavy">
             The root {syllable}
           </AppText>
-          <AppText variant="caption" color="muted">
+          <AppText isCompact variant="caption" color="muted">
             In {formatCount(words.length, 'other word')}
           </AppText>
         </View>

@@ -23,7 +23,7 @@ export function WordPanel({ word }: WordPanelProps): ReactElement {
     <Panel className="gap-3 p-4">
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
         <Badge tone="vowel" label={`TOPIK level ${word.topikLevel}`} />
-        <AppText variant="caption" color="muted" className="shrink">
+        <AppText isCompact variant="caption" color="muted" className="shrink">
           {word.pos}
         </AppText>
       </View>

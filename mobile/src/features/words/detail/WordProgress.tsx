@@ -47,10 +47,10 @@ export function WordProgress({ card, now }: WordProgressProps): ReactElement {
         <View className="flex-row items-center gap-3 p-4">
           <IconBadge icon={icon} />
           <View className="flex-1">
-            <AppText variant="label" weight="heavy">
+            <AppText isCompact variant="label" weight="heavy">
               {title}
             </AppText>
-            <AppText variant="caption" color="muted">
+            <AppText isCompact variant="caption" color="muted">
               {caption}
             </AppText>
           </View>
