@@ -3,7 +3,11 @@ import { DAY_MS } from '@/domain/time/studyDay';
 import { getEntitlement } from '../test/billingServices';
 import { createFakeServices } from '../test/fakes/createFakeServices';
 import { launchStores, waitForWrites } from '../test/stores';
-import { createDevEnvironment } from './createDevEnvironment';
+import { createDevEnvironment, SLOW_STORAGE_DELAY_MS } from './createDevEnvironment';
+
+afterEach(() => {
+  jest.useRealTimers();
+});
 
 it('keeps a test purchase across a reload', async () => {
   const base = createFakeServices();
@@ -51,4 +55,27 @@ it('fails storage writes only while shouldFailWrites is on', async () => {
 
   settingsStore.setState({ shouldFailWrites: false });
   expect(await waitForWrites(stores)).toBe(true);
+});
+
+it('delays a storage write while isStorageSlow is on', async () => {
+  jest.useFakeTimers();
+  const base = createFakeServices();
+  const { services, settingsStore } = await createDevEnvironment(base);
+  settingsStore.setState({ isStorageSlow: true });
+
+  void services.storage.setItem('key', 'value');
+
+  await jest.advanceTimersByTimeAsync(SLOW_STORAGE_DELAY_MS - 1);
+  expect(base.storage.values.has('key')).toBe(false);
+  await jest.runAllTimersAsync();
+  expect(base.storage.values.has('key')).toBe(true);
+});
+
+it('refuses the notification permission while shouldDenyNotifications is on', async () => {
+  const { services, settingsStore } = await createDevEnvironment(createFakeServices());
+
+  settingsStore.setState({ shouldDenyNotifications: true });
+
+  expect(await services.reminders.hasPermission()).toBe(false);
+  expect(await services.reminders.requestPermission()).toBe(false);
 });

@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Clock } from '@/services/clock';
 import type { Network } from '@/services/network';
+import type { Reminders } from '@/services/reminders';
 import type { KeyValueStorage } from '@/storage/keyValueStorage';
 import { Repository } from '@/storage/Repository';
 import type { AppServices } from '@/stores/AppServices';
@@ -9,12 +10,15 @@ import type { AppServices } from '@/stores/AppServices';
 import { FakeBilling, type FailureMode } from './FakeBilling';
 
 export const CLOCK_OFFSET_KEY = 'moasori-dev:clockOffsetMs';
+export const SLOW_STORAGE_DELAY_MS = 1000;
 
 /** What the developer panel controls. Only `clockOffsetMs` survives a reload. */
 export interface DevSettings {
   clockOffsetMs: number;
   isOffline: boolean;
   shouldFailWrites: boolean;
+  isStorageSlow: boolean;
+  shouldDenyNotifications: boolean;
   failureMode: FailureMode;
 }
 
@@ -27,6 +31,7 @@ export interface DevEnvironment {
 }
 
 type BaseServices = Omit<AppServices, 'billing'>;
+type Operation<Arguments extends unknown[], Result> = (...args: Arguments) => Promise<Result>;
 
 function wrapNetwork(network: Network, settingsStore: DevSettingsStore): Network {
   return {
@@ -51,25 +56,46 @@ function wrapNetwork(network: Network, settingsStore: DevSettingsStore): Network
 function injectFailure<Arguments extends unknown[], Result>(
   settingsStore: DevSettingsStore,
   settingName: 'isOffline' | 'shouldFailWrites',
-  operation: (...args: Arguments) => Promise<Result>,
-): (...args: Arguments) => Promise<Result> {
+  operation: Operation<Arguments, Result>,
+): Operation<Arguments, Result> {
   return (...args) =>
     settingsStore.getState()[settingName]
       ? Promise.reject(new Error(`Simulated failure: ${settingName} is true.`))
       : operation(...args);
 }
 
+/** Returns `operation`, made to start late while `isStorageSlow` is on. */
+function injectDelay<Arguments extends unknown[], Result>(
+  settingsStore: DevSettingsStore,
+  operation: Operation<Arguments, Result>,
+): Operation<Arguments, Result> {
+  return async (...args) => {
+    if (settingsStore.getState().isStorageSlow) {
+      await new Promise((resolve) => setTimeout(resolve, SLOW_STORAGE_DELAY_MS));
+    }
+    return operation(...args);
+  };
+}
+
 function wrapStorage(storage: KeyValueStorage, settingsStore: DevSettingsStore): KeyValueStorage {
+  function wrapWrite<Arguments extends unknown[]>(write: Operation<Arguments, void>): typeof write {
+    return injectDelay(settingsStore, injectFailure(settingsStore, 'shouldFailWrites', write));
+  }
   return {
     getAllKeys: () => storage.getAllKeys(),
-    multiGet: (keys) => storage.multiGet(keys),
-    setItem: injectFailure(settingsStore, 'shouldFailWrites', storage.setItem.bind(storage)),
-    multiSet: injectFailure(settingsStore, 'shouldFailWrites', storage.multiSet.bind(storage)),
-    multiRemove: injectFailure(
-      settingsStore,
-      'shouldFailWrites',
-      storage.multiRemove.bind(storage),
-    ),
+    multiGet: injectDelay(settingsStore, storage.multiGet.bind(storage)),
+    setItem: wrapWrite(storage.setItem.bind(storage)),
+    multiSet: wrapWrite(storage.multiSet.bind(storage)),
+    multiRemove: wrapWrite(storage.multiRemove.bind(storage)),
+  };
+}
+
+function wrapReminders(reminders: Reminders, settingsStore: DevSettingsStore): Reminders {
+  const isAllowed = (): boolean => !settingsStore.getState().shouldDenyNotifications;
+  return {
+    ...reminders,
+    hasPermission: async () => isAllowed() && reminders.hasPermission(),
+    requestPermission: async () => isAllowed() && reminders.requestPermission(),
   };
 }
 
@@ -96,6 +122,8 @@ export async function createDevEnvironment(base: BaseServices): Promise<DevEnvir
     clockOffsetMs: Number(offsetEntry?.[1] ?? 0),
     isOffline: false,
     shouldFailWrites: false,
+    isStorageSlow: false,
+    shouldDenyNotifications: false,
     failureMode: 'none',
   }));
   const clock: Clock = {
@@ -125,6 +153,7 @@ export async function createDevEnvironment(base: BaseServices): Promise<DevEnvir
       ),
     },
     network: wrapNetwork(base.network, settingsStore),
+    reminders: wrapReminders(base.reminders, settingsStore),
     storage: wrapStorage(base.storage, settingsStore),
   };
   return { services, billing, settingsStore };

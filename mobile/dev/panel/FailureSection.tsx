@@ -4,20 +4,25 @@ import { useStore } from 'zustand';
 import type { DevEnvironment } from '../createDevEnvironment';
 import { PanelButton, PanelSection } from './PanelSection';
 
+const TOGGLES = [
+  { label: 'Offline', settingName: 'isOffline' },
+  { label: 'Fail storage writes', settingName: 'shouldFailWrites' },
+  { label: 'Slow storage', settingName: 'isStorageSlow' },
+  { label: 'Deny notifications', settingName: 'shouldDenyNotifications' },
+] as const;
+
 export function FailureSection({ settingsStore }: DevEnvironment): ReactElement {
-  const { isOffline, shouldFailWrites } = useStore(settingsStore);
+  const settings = useStore(settingsStore);
   return (
     <PanelSection title="Failures" caption="Each stays on until it is pressed again.">
-      <PanelButton
-        label="Offline"
-        isSelected={isOffline}
-        onPress={() => settingsStore.setState({ isOffline: !isOffline })}
-      />
-      <PanelButton
-        label="Fail storage writes"
-        isSelected={shouldFailWrites}
-        onPress={() => settingsStore.setState({ shouldFailWrites: !shouldFailWrites })}
-      />
+      {TOGGLES.map(({ label, settingName }) => (
+        <PanelButton
+          key={settingName}
+          label={label}
+          isSelected={settings[settingName]}
+          onPress={() => settingsStore.setState({ [settingName]: !settings[settingName] })}
+        />
+      ))}
     </PanelSection>
   );
 }

@@ -51,7 +51,7 @@ export function PanelButton({
       className="min-h-target grow"
       faceClassName={`items-center justify-center rounded-2xl px-3 ${outlineClassName}`}
     >
-      <AppText variant="caption" weight="bold" color={isDisabled ? 'muted' : textColor}>
+      <AppText isCompact variant="caption" weight="bold" color={isDisabled ? 'muted' : textColor}>
         {label}
       </AppText>
     </RaisedPressable>

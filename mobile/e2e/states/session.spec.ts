@@ -14,6 +14,8 @@ import { stateTest as test } from '../support/test';
 
 /** 눈 is both "eye" and "snow". */
 const HOMOGRAPH_ID = '143';
+/** 버스, which has a colloquial form. */
+const LOANWORD_ID = '280';
 /** 김치, the first word that is a Build. */
 const BUILD_WORD = getWord('98');
 
@@ -46,6 +48,21 @@ test('a sound change on a phone with no Korean voice', async ({ page, inspectSta
 test('a homograph', async ({ page, inspectState }) => {
   await launchApp(page, '/session', { learner: createLearnerWithDueWord(HOMOGRAPH_ID) });
   await inspectState('session-card-homograph', 'noun');
+});
+
+test('a loanword', async ({ page, inspectState }) => {
+  await launchApp(page, '/session', { learner: createLearnerWithDueWord(LOANWORD_ID) });
+  await pressButton(page, 'Show answer');
+  await inspectState('session-card-loanword', /^Often said/);
+  await pressButton(page, /^Again/);
+  await inspectState('session-card-relearning', 'Once more');
+});
+
+test('a session of only a known word', async ({ page, inspectState }) => {
+  await launchApp(page, '/session', { learner: createLearnerWithNextWord(SCHOOL.id) });
+  await pressButton(page, 'Already know this');
+  await pressButton(page, 'End session');
+  await inspectState('session-summary-known', 'Already known 1');
 });
 
 test('a Build', async ({ page, inspectState }) => {

@@ -1,3 +1,7 @@
+import type { Page } from '@playwright/test';
+
+import { getChunkKeyPrefix } from '@/storage/keys';
+
 import { API_URL } from '../support/addresses';
 import { expectText, getControl, launchApp, pressButton, pressRadio } from '../support/appActions';
 import { createNewLearner, createSampleLearner } from '../support/learners';
@@ -7,6 +11,18 @@ import { stateTest as test } from '../support/test';
 
 const DEFINITIONS_URL = `${API_URL}/definitions?*`;
 const WORD_PATH = `/word/${SCHOOL.id}`;
+
+function failStorageReads(page: Page, keyPrefix: string) {
+  return page.evaluate((unreadablePrefix) => {
+    const { getItem } = Storage.prototype;
+    Storage.prototype.getItem = function (key) {
+      if (key.startsWith(unreadablePrefix)) {
+        throw new Error(`Simulated failure: key "${key}" is unreadable.`);
+      }
+      return getItem.call(this, key);
+    };
+  }, keyPrefix);
+}
 
 test('the word list @large-text', async ({ page, inspectState }) => {
   await launchApp(page, '/words', { learner: createSampleLearner('threeMonths') });
@@ -24,8 +40,9 @@ test('an empty word list', async ({ page, inspectState }) => {
   await launchApp(page, '/words', { learner: createNewLearner() });
   await page.getByRole('searchbox').fill('qqqq');
   await inspectState('words-no-matches', 'No matches');
-  await pressButton(page, 'Clear search');
   await pressRadio(page, 'Known');
+  await inspectState('words-no-filtered-matches', 'Search all words');
+  await pressButton(page, 'Clear search');
   await inspectState('words-empty-filter', 'No words here');
 });
 
@@ -58,4 +75,25 @@ test('a lookup in progress', async ({ page, inspectState }) => {
   await suspendLongTimeouts(page);
   await pressButton(page, /^More definitions/);
   await inspectState('word-definitions-loading', 'Looking it up…');
+});
+
+test('a lookup that finds nothing, saved for later', async ({ page, context, inspectState }) => {
+  const json = { wordId: SCHOOL.id, definitions: [] };
+  await page.route(DEFINITIONS_URL, (route) => route.fulfill({ json }));
+  await launchApp(page, WORD_PATH, { learner: createNewLearner() });
+  await pressButton(page, /^More definitions/);
+  await expectText(page, 'Definitions');
+  await context.setOffline(true);
+  await inspectState('word-definitions-empty-saved', /^Saved on/);
+});
+
+test('a word with an unreadable history, marked as known', async ({ page, inspectState }) => {
+  await launchApp(page, '/words', { learner: createSampleLearner('threeMonths') });
+  await page.getByRole('searchbox').fill(SCHOOL.spelling);
+  // A seeded learner is imported, which writes generation 1.
+  await failStorageReads(page, getChunkKeyPrefix(1, 'reviews'));
+  await pressButton(page, /^학교, /);
+  await inspectState('word-history-failed', 'Couldn’t open the history');
+  await pressButton(page, 'Mark as known');
+  await inspectState('word-marked', '1 word marked as known');
 });
