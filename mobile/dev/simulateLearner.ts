@@ -11,7 +11,8 @@ import {
 import { recordLessonAttempt } from '@/domain/progress/recordLessonAttempt';
 import { DEFAULT_SETTINGS } from '@/domain/progress/settings';
 import { createSeededRandom, type RandomSource } from '@/domain/random';
-import { isInLearningStep, type Card, type Grade, type ReviewKind } from '@/domain/scheduling/card';
+import { isInLearningStep, type Grade, type ReviewKind } from '@/domain/scheduling/card';
+import type { PackedCard } from '@/domain/scheduling/packedCard';
 import { recordGrade } from '@/domain/scheduling/recordGrade';
 import { listDueItems, listNewItems, type QueueItem } from '@/domain/session/sessionQueue';
 import {
@@ -23,7 +24,7 @@ import {
   type TimeZone,
 } from '@/domain/time/studyDay';
 import { createEmptySnapshot, type ProgressSnapshot } from '@/storage/snapshot';
-import { cardTable, dailyTotalsTable, reviewTable, sessionTable } from '@/storage/tables';
+import { dailyTotalsTable, reviewTable, sessionTable } from '@/storage/tables';
 
 const SESSION_TIME_OF_DAY_MS = 8 * HOUR_MS;
 const LESSON_DURATION_MS = 5 * MINUTE_MS;
@@ -52,7 +53,7 @@ export interface LearnerOptions {
 
 /** `applyProgressChange` copies the card table on each grade; this is updated in place instead. */
 interface Simulation {
-  progress: Progress & { cards: (Card | undefined)[] };
+  progress: Progress & { cards: (PackedCard | undefined)[] };
   snapshot: ProgressSnapshot;
   now: Moment;
   random: RandomSource;
@@ -139,6 +140,6 @@ export function simulateLearner({
     snapshot.dailyTotals.push(...activeTotals.map(dailyTotalsTable.encodeRow));
   }
 
-  const cards = progress.cards.filter((card) => card !== undefined).map(cardTable.encodeRow);
+  const cards = progress.cards.filter((card) => card !== undefined);
   return { ...snapshot, course: progress.course, cards };
 }

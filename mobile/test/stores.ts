@@ -2,6 +2,7 @@ import { NO_ENTITLEMENT } from '@/domain/entitlement/entitlement';
 import { getCard } from '@/domain/progress/progress';
 import type { Settings } from '@/domain/progress/settings';
 import type { Grade } from '@/domain/scheduling/card';
+import { unpackCard } from '@/domain/scheduling/packedCard';
 import { getTodaySummary } from '@/domain/statistics/todaySummary';
 import { reviewTable } from '@/storage/tables';
 import type { AppServices } from '@/stores/AppServices';
@@ -27,6 +28,12 @@ export function getProgress(stores: AppStores) {
 
 export function getWordCard(stores: AppStores, wordId: string) {
   return getCard(getProgress(stores).cards, wordId);
+}
+
+export function listCards(stores: AppStores) {
+  return getProgress(stores)
+    .cards.filter((card) => card !== undefined)
+    .map(unpackCard);
 }
 
 export function getToday(stores: AppStores) {

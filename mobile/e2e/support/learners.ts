@@ -1,7 +1,7 @@
 import { getWord, loadLevel } from '@/content/words';
 import { NO_ENTITLEMENT, type Entitlement } from '@/domain/entitlement/entitlement';
 import { DEFAULT_SETTINGS, type Settings } from '@/domain/progress/settings';
-import { createNewCard, markCardKnown, type Card } from '@/domain/scheduling/card';
+import { createNewCard, type Card } from '@/domain/scheduling/card';
 import { DAY_MS } from '@/domain/time/studyDay';
 import { Repository } from '@/storage/Repository';
 import { createEmptySnapshot, type ProgressSnapshot } from '@/storage/snapshot';
@@ -61,7 +61,7 @@ export function createLearnerWithNextWord(wordId: string): Learner {
   const levelWords = loadLevel(word.topikLevel);
   const knownCards = levelWords
     .slice(0, levelWords.indexOf(word))
-    .map(({ id }) => markCardKnown(createNewCard(id)));
+    .map(({ id }): Card => ({ ...createNewCard(id), state: 'known' }));
   return createLearnerWithCards(knownCards, { startLevel: word.topikLevel });
 }
 

@@ -1,13 +1,29 @@
 import type { JournaledStorage, Write } from './JournaledStorage';
 import { getChunkKeyPrefix, getRecordKey } from './keys';
 import { serializeValue, type Validator } from './storedValue';
-import { groupByChunk, validateRows, type Row, type Table } from './table';
+import {
+  concatArrays,
+  findRowsError,
+  groupByChunk,
+  validateRows,
+  type Row,
+  type Table,
+} from './table';
 
 /** The new row for an id, or null to delete it. */
 export type RowChange = [id: number, row: Row | null];
 
-/** This many rows are parsed, validated and decoded within a frame. */
+/** This many rows are parsed and validated within a frame. */
 const ROWS_PER_TASK = 1_500;
+
+/** Storing a row that fails validation would make its whole chunk unreadable. */
+function assertValidChanges(table: Table<unknown>, changes: readonly RowChange[]): void {
+  const rows = changes.map((change) => change[1]).filter((row) => row !== null);
+  const rowError = findRowsError(table, rows);
+  if (rowError) {
+    throw new RangeError(`Invalid row in table "${table.name}": ${rowError}.`);
+  }
+}
 
 /** Reads one generation of keys, and prepares writes to it. */
 export class Generation {
@@ -25,10 +41,10 @@ export class Generation {
     return [getRecordKey(this.number, name), serializeValue(data)];
   }
 
-  /** Returns, in ascending order, the indexes of the chunks of `table` among `keys`. */
-  listChunkIndexes(table: Table<unknown>, keys: readonly string[]): number[] {
+  /** Returns the indexes of the stored chunks of `table`, in ascending order. */
+  async listChunkIndexes(table: Table<unknown>): Promise<number[]> {
     const prefix = getChunkKeyPrefix(this.number, table.name);
-    return keys
+    return (await this.storage.listKeys())
       .filter((key) => key.startsWith(prefix))
       .map((key) => Number(key.slice(prefix.length)))
       .sort((first, second) => first - second);
@@ -44,14 +60,13 @@ export class Generation {
   /** Reads all of `table` in ascending order. Each batch is one read, and so a task of its own. */
   async readTable(
     table: Table<unknown>,
-    keys: readonly string[],
-    visitChunk: (rows: Row[]) => void,
+    visitBatch: (rows: Row[], chunkCount: number) => void,
   ): Promise<void> {
-    const chunkIndexes = this.listChunkIndexes(table, keys);
+    const chunkIndexes = await this.listChunkIndexes(table);
     const batchSize = Math.floor(ROWS_PER_TASK / table.chunkSize);
     for (let start = 0; start < chunkIndexes.length; start += batchSize) {
       const chunks = await this.readChunks(table, chunkIndexes.slice(start, start + batchSize));
-      chunks.forEach(visitChunk);
+      visitBatch(concatArrays(chunks), chunks.length);
     }
   }
 
@@ -63,6 +78,7 @@ export class Generation {
   async prepareRowWrites(table: Table<unknown>, changes: readonly RowChange[]): Promise<Write[]> {
     const changesByChunk = groupByChunk(table, changes, (change) => change[0]);
     const chunks = await this.readChunks(table, [...changesByChunk.keys()]);
+    assertValidChanges(table, changes);
     return [...changesByChunk].map(([chunkIndex, chunkChanges], position) => {
       const rows = chunks[position] ?? [];
       for (const [id, row] of chunkChanges) {

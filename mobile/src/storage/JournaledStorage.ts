@@ -22,6 +22,8 @@ export interface CorruptionHandler {
  */
 export class JournaledStorage {
   private unappliedWrites = new Map<string, string | null>();
+  /** Valid until the next write. A launch needs the list several times, and it has thousands of keys. */
+  private storedKeys: readonly string[] | undefined;
 
   constructor(
     private readonly backend: KeyValueStorage,
@@ -35,7 +37,7 @@ export class JournaledStorage {
   }
 
   async listKeys(): Promise<readonly string[]> {
-    const storedKeys = await this.backend.getAllKeys();
+    const storedKeys = (this.storedKeys ??= await this.backend.getAllKeys());
     if (this.unappliedWrites.size === 0) {
       return storedKeys;
     }
@@ -90,6 +92,7 @@ export class JournaledStorage {
   }
 
   private async writeToBackend(writes: readonly Write[]): Promise<void> {
+    this.storedKeys = undefined;
     const entries = writes.filter((write): write is [string, string] => write[1] !== null);
     const removedKeys = writes.filter(([, value]) => value === null).map(([key]) => key);
     if (entries.length > 0) {

@@ -111,6 +111,15 @@ describe('hydration', () => {
     });
   });
 
+  it('lists the keys once', async () => {
+    const { services, storage } = await launchLearnerWithHistory();
+    const calls = storage.recordCalls();
+
+    await launchStores(services);
+
+    expect(calls.filter(({ method }) => method === 'getAllKeys')).toHaveLength(1);
+  });
+
   it('writes nothing after a failed read', async () => {
     const { services, storage } = await launchLearnerWithHistory();
     const expectedValues = new Map(storage.values);

@@ -25,10 +25,12 @@ const validatePointer = createValidator(z.int().min(0));
 
 /** Without a pointer, the current generation is the oldest complete one, or else the first. */
 function inferGenerationNumber(keys: readonly string[]): number {
-  const completeGenerations = keys.flatMap((key) => {
-    const number = parseGeneration(key);
-    return number !== undefined && key === getRecordKey(number, 'settings') ? [number] : [];
-  });
+  const completeGenerations = keys
+    .filter((key) => key.endsWith(':settings'))
+    .flatMap((key) => {
+      const number = parseGeneration(key);
+      return number !== undefined && key === getRecordKey(number, 'settings') ? [number] : [];
+    });
   return completeGenerations.length > 0 ? Math.min(...completeGenerations) : 0;
 }
 
@@ -46,9 +48,7 @@ export class Repository {
   }
 
   readProgress(): Promise<Progress> {
-    return this.runOperation(async (generation) =>
-      readProgress(generation, await this.storage.listKeys()),
-    );
+    return this.runOperation(readProgress);
   }
 
   readReviewHistory(card: Card, limit: number): Promise<ReviewLog[]> {
@@ -56,9 +56,7 @@ export class Repository {
   }
 
   readSnapshot(onProgress?: CompletionListener): Promise<ProgressSnapshot> {
-    return this.runOperation(async (generation) =>
-      readSnapshot(generation, await this.storage.listKeys(), onProgress),
-    );
+    return this.runOperation((generation) => readSnapshot(generation, onProgress));
   }
 
   readEntitlement(): Promise<Entitlement> {
@@ -109,7 +107,7 @@ export class Repository {
       await this.deleteOtherGenerations(generation);
       const nextGeneration = new Generation(this.storage, generation.number + 1);
       await writeSnapshot(this.storage, nextGeneration, snapshot, onProgress);
-      const progress = await readProgress(nextGeneration, await this.storage.listKeys());
+      const progress = await readProgress(nextGeneration);
       await this.commitPointer(nextGeneration);
       this.openedGeneration = nextGeneration;
       return progress;

@@ -1,10 +1,10 @@
 import { hasActivity } from '@/domain/progress/dailyTotals';
-import { needsRecord, type ProgressChange } from '@/domain/progress/progress';
-import type { Card } from '@/domain/scheduling/card';
+import type { ProgressChange } from '@/domain/progress/progress';
+import { getListNumber, needsRecord } from '@/domain/scheduling/packedCard';
 
 import type { Generation, RowChange } from './Generation';
 import type { Write } from './JournaledStorage';
-import { findRowsError, groupByChunk, type Row, type Table } from './table';
+import { concatArrays, groupByChunk, type Table } from './table';
 import { cardTable, dailyTotalsTable, reviewTable, sessionTable } from './tables';
 
 const RECORD_NAMES = ['course', 'settings', 'counters'] as const;
@@ -14,10 +14,9 @@ const MAX_CARD_CHUNKS_PER_TRANSACTION = 48;
 
 /** Splits a change to many cards into transactions. Any other change stays one transaction. */
 export function splitChange({ cards = [], ...rest }: ProgressChange): ProgressChange[] {
-  const chunks = [...groupByChunk(cardTable, cards, (card) => Number(card.wordId)).values()];
+  const chunks = [...groupByChunk(cardTable, cards, getListNumber).values()];
   const takeCards = (): ProgressChange => ({
-    // `concat` copies whole arrays natively, where `flat` visits each element.
-    cards: ([] as Card[]).concat(...chunks.splice(0, MAX_CARD_CHUNKS_PER_TRANSACTION)),
+    cards: concatArrays(chunks.splice(0, MAX_CARD_CHUNKS_PER_TRANSACTION)),
   });
   const changes = [{ ...rest, ...takeCards() }];
   while (chunks.length > 0) {
@@ -26,43 +25,30 @@ export function splitChange({ cards = [], ...rest }: ProgressChange): ProgressCh
   return changes;
 }
 
-function toRowChanges<Item>(
-  table: Table<Item>,
-  items: readonly Item[],
-  isStored: (item: Item) => boolean,
-): [Table<unknown>, RowChange[]] {
-  const storedRows: Row[] = [];
-  const rowChanges = items.map((item): RowChange => {
-    const row = table.encodeRow(item);
-    if (!isStored(item)) {
-      return [row[0], null];
-    }
-    storedRows.push(row);
-    return [row[0], row];
-  });
-  // Storing a row that fails validation would make its whole chunk unreadable.
-  const rowError = findRowsError(table, storedRows);
-  if (rowError) {
-    throw new RangeError(`Invalid row in table "${table.name}": ${rowError}.`);
-  }
-  return [table, rowChanges];
+type TableChanges = [table: Table<unknown>, changes: RowChange[]];
+
+function toTableChanges<Item>(table: Table<Item>, item: Item, isStored: boolean): TableChanges {
+  const row = table.encodeRow(item);
+  return [table, [[row[0], isStored ? row : null]]];
 }
 
-function listRowChanges(change: ProgressChange): [Table<unknown>, RowChange[]][] {
+function listTableChanges(change: ProgressChange): TableChanges[] {
   const { cards = [], dailyTotals, addedReview, removedReviewId, session } = change;
-  const rowChanges = [toRowChanges(cardTable, cards, needsRecord)];
+  const tableChanges: TableChanges[] = [
+    [cardTable, cards.map((card) => [getListNumber(card), needsRecord(card) ? card : null])],
+  ];
   if (dailyTotals) {
-    rowChanges.push(toRowChanges(dailyTotalsTable, [dailyTotals], hasActivity));
+    tableChanges.push(toTableChanges(dailyTotalsTable, dailyTotals, hasActivity(dailyTotals)));
   }
   if (addedReview) {
-    rowChanges.push(toRowChanges(reviewTable, [addedReview], () => true));
+    tableChanges.push(toTableChanges(reviewTable, addedReview, true));
   } else if (removedReviewId !== undefined) {
-    rowChanges.push([reviewTable, [[Number(removedReviewId), null]]]);
+    tableChanges.push([reviewTable, [[Number(removedReviewId), null]]]);
   }
   if (session) {
-    rowChanges.push(toRowChanges(sessionTable, [session], ({ reviews }) => reviews > 0));
+    tableChanges.push(toTableChanges(sessionTable, session, session.reviews > 0));
   }
-  return rowChanges;
+  return tableChanges;
 }
 
 export async function prepareChangeWrites(
@@ -72,7 +58,7 @@ export async function prepareChangeWrites(
   const writes = RECORD_NAMES.filter((name) => change[name]).map((name) =>
     generation.prepareRecordWrite(name, change[name]),
   );
-  for (const [table, rowChanges] of listRowChanges(change)) {
+  for (const [table, rowChanges] of listTableChanges(change)) {
     writes.push(...(await generation.prepareRowWrites(table, rowChanges)));
   }
   return writes;

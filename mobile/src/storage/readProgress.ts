@@ -3,6 +3,7 @@ import type { DailyTotals } from '@/domain/progress/dailyTotals';
 import { createCardTable, type IdCounters, type Progress } from '@/domain/progress/progress';
 import { DEFAULT_SETTINGS, type Settings } from '@/domain/progress/settings';
 import type { Card, ReviewLog } from '@/domain/scheduling/card';
+import type { PackedCard } from '@/domain/scheduling/packedCard';
 
 import type { Generation } from './Generation';
 import { countersSchema, courseSchema, settingsSchema } from './recordSchemas';
@@ -20,32 +21,32 @@ export async function readCourse(generation: Generation): Promise<CourseProgress
   return course ?? EMPTY_COURSE_PROGRESS;
 }
 
+async function getFirstFreeId(generation: Generation, table: Table<unknown>): Promise<number> {
+  const lastChunkIndex = (await generation.listChunkIndexes(table)).at(-1) ?? -1;
+  return (lastChunkIndex + 1) * table.chunkSize;
+}
+
 /** Without a stored record, ids continue after the last chunk, so that no row is overwritten. */
-async function readCounters(generation: Generation, keys: readonly string[]): Promise<IdCounters> {
-  const getFirstFreeId = (table: Table<unknown>): number =>
-    ((generation.listChunkIndexes(table, keys).at(-1) ?? -1) + 1) * table.chunkSize;
+async function readCounters(generation: Generation): Promise<IdCounters> {
   const counters = await generation.readRecord('counters', createValidator(countersSchema));
   return (
     counters ?? {
-      nextReviewId: getFirstFreeId(reviewTable),
-      nextSessionId: getFirstFreeId(sessionTable),
+      nextReviewId: await getFirstFreeId(generation, reviewTable),
+      nextSessionId: await getFirstFreeId(generation, sessionTable),
     }
   );
 }
 
 /** Reads what start-up needs: no review log and no session record. */
-export async function readProgress(
-  generation: Generation,
-  keys: readonly string[],
-): Promise<Progress> {
+export async function readProgress(generation: Generation): Promise<Progress> {
   const cards = createCardTable();
-  await generation.readTable(cardTable, keys, (rows) =>
+  await generation.readTable(cardTable, (rows) =>
     rows.forEach((row) => {
-      cards[row[0]] = cardTable.decodeRow(row);
+      cards[row[0]] = row as PackedCard;
     }),
   );
   const dailyTotals: DailyTotals[] = [];
-  await generation.readTable(dailyTotalsTable, keys, (rows) =>
+  await generation.readTable(dailyTotalsTable, (rows) =>
     dailyTotals.push(...rows.map(dailyTotalsTable.decodeRow)),
   );
   return {
@@ -53,7 +54,7 @@ export async function readProgress(
     dailyTotals,
     course: await readCourse(generation),
     settings: await readSettings(generation),
-    counters: await readCounters(generation, keys),
+    counters: await readCounters(generation),
   };
 }
 

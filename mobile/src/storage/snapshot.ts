@@ -8,7 +8,7 @@ import { readCourse, readSettings } from './readProgress';
 import { getChunkIndex, groupByChunk, type Row, type Table } from './table';
 import { cardTable, TABLE_NAMES, TABLES, type TableName } from './tables';
 
-/** About 50 KB, which is parsed or serialized within a frame. */
+/** About 50 KB, which is serialized within a frame. */
 const CHUNKS_PER_BATCH = 10;
 
 /** A whole generation. Each table's rows are valid and strictly ascending by id. */
@@ -29,30 +29,23 @@ export function countRows(tables: Record<TableName, readonly unknown[]>): number
   return TABLE_NAMES.reduce((sum, name) => sum + tables[name].length, 0);
 }
 
-function splitIntoBatches<Item>(items: readonly Item[]): Item[][] {
-  return Array.from({ length: Math.ceil(items.length / CHUNKS_PER_BATCH) }, (_, index) =>
-    items.slice(index * CHUNKS_PER_BATCH, (index + 1) * CHUNKS_PER_BATCH),
-  );
-}
-
 export async function readSnapshot(
   generation: Generation,
-  keys: readonly string[],
   onProgress?: CompletionListener,
 ): Promise<ProgressSnapshot> {
   const snapshot = createEmptySnapshot(await readSettings(generation));
   snapshot.course = await readCourse(generation);
-  const batches = TABLE_NAMES.flatMap((name) =>
-    splitIntoBatches(generation.listChunkIndexes(TABLES[name], keys)).map((chunkIndexes) => ({
-      name,
-      chunkIndexes,
-    })),
-  );
-  for (const [index, { name, chunkIndexes }] of batches.entries()) {
-    for (const rows of await generation.readChunks(TABLES[name], chunkIndexes)) {
+  let totalChunkCount = 0;
+  for (const name of TABLE_NAMES) {
+    totalChunkCount += (await generation.listChunkIndexes(TABLES[name])).length;
+  }
+  let readChunkCount = 0;
+  for (const name of TABLE_NAMES) {
+    await generation.readTable(TABLES[name], (rows, chunkCount) => {
       snapshot[name].push(...rows);
-    }
-    onProgress?.((index + 1) / batches.length);
+      readChunkCount += chunkCount;
+      onProgress?.(readChunkCount / totalChunkCount);
+    });
   }
   return snapshot;
 }

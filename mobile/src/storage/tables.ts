@@ -5,11 +5,11 @@ import {
   GRADES,
   REVIEW_KINDS,
   type Card,
-  type CardState,
   type Grade,
   type ReviewKind,
   type ReviewLog,
 } from '@/domain/scheduling/card';
+import { packCard, unpackCard, type PackedCard } from '@/domain/scheduling/packedCard';
 import { MAX_INTERVAL_DAYS } from '@/domain/scheduling/scheduleCard';
 import { DAY_MS } from '@/domain/time/studyDay';
 import { WORD_COUNT } from '@/domain/words/wordIds';
@@ -55,36 +55,8 @@ export const cardTable: Table<Card> = {
     const state = CARD_STATES[row[1] as number];
     return state === 'new' || state === 'known' ? undefined : 'a scheduled card has no stability';
   },
-  encodeRow: (card) => [
-    Number(card.wordId),
-    CARD_STATES.indexOf(card.state),
-    card.stability,
-    card.difficulty,
-    card.due,
-    card.lastReview,
-    card.lastStudyDay,
-    card.reps,
-    card.lapses,
-    Number(card.romanizationVisible),
-    card.learningStepIndex,
-    card.consecutiveSuccessCount,
-    card.lastReviewId === null ? null : Number(card.lastReviewId),
-  ],
-  decodeRow: (row) => ({
-    wordId: `${row[0]}`,
-    state: CARD_STATES[row[1] as number] as CardState,
-    stability: row[2] as number,
-    difficulty: row[3] as number,
-    due: row[4] as number,
-    lastReview: row[5] as number | null,
-    lastStudyDay: row[6] as number | null,
-    reps: row[7] as number,
-    lapses: row[8] as number,
-    romanizationVisible: row[9] === 1,
-    learningStepIndex: row[10] as number,
-    consecutiveSuccessCount: row[11] as number,
-    lastReviewId: row[12] === null ? null : `${row[12]}`,
-  }),
+  encodeRow: packCard,
+  decodeRow: (row) => unpackCard(row as PackedCard),
 };
 
 export const reviewTable: Table<ReviewLog> = {

@@ -15,6 +15,7 @@ import {
   gradeCurrentCard,
   grantLifetime,
   launchStores,
+  listCards,
   readSnapshot,
 } from '../../test/stores';
 import { createBackup, readBackup } from './backup';
@@ -60,7 +61,7 @@ const actionArbitrary = fc.oneof(
     progressStore.getState().markWordsKnown([String(id)]),
   ),
   createAction('resetWord', fc.nat(), (index, stores) => {
-    const cards = getProgress(stores).cards.filter((card) => card !== undefined);
+    const cards = listCards(stores);
     stores.progressStore.getState().resetWord(cards[index % cards.length]?.wordId ?? '1');
   }),
   createAction(
@@ -94,8 +95,8 @@ const actionArbitrary = fc.oneof(
 
 /** An id that an undo left unused may be used again after an import, so counters are omitted. */
 async function readState(stores: AppStores) {
-  const { cards, dailyTotals, course, settings } = getProgress(stores);
-  const storedCards = cards.filter((card) => card !== undefined);
+  const { dailyTotals, course, settings } = getProgress(stores);
+  const storedCards = listCards(stores);
   return { storedCards, dailyTotals, course, settings, snapshot: await readSnapshot(stores) };
 }
 

@@ -1,8 +1,9 @@
 import { countCompletedLessons } from '@/domain/course/lessonProgress';
 import type { Progress } from '@/domain/progress/progress';
+import { getCardState, type PackedCard } from '@/domain/scheduling/packedCard';
 import type { StudyDay } from '@/domain/time/studyDay';
 import type { ProgressSnapshot } from '@/storage/snapshot';
-import { cardTable, dailyTotalsTable } from '@/storage/tables';
+import { dailyTotalsTable } from '@/storage/tables';
 
 export interface BackupSummary {
   /** Words that are being studied or are marked as known. */
@@ -18,7 +19,7 @@ export function summarizeProgress({
   course,
 }: Pick<Progress, 'cards' | 'dailyTotals' | 'course'>): BackupSummary {
   return {
-    wordCount: cards.filter((card) => card && card.state !== 'new').length,
+    wordCount: cards.filter((card) => getCardState(card) !== 'new').length,
     reviewCount: dailyTotals.reduce((sum, totals) => sum + totals.reviewCount, 0),
     lessonCount: countCompletedLessons(course),
     lastStudyDay: dailyTotals.at(-1)?.studyDay,
@@ -27,7 +28,7 @@ export function summarizeProgress({
 
 export function summarizeSnapshot({ cards, dailyTotals, course }: ProgressSnapshot): BackupSummary {
   return summarizeProgress({
-    cards: cards.map(cardTable.decodeRow),
+    cards: cards as PackedCard[],
     dailyTotals: dailyTotals.map(dailyTotalsTable.decodeRow),
     course,
   });

@@ -6,12 +6,20 @@ import {
   createEmptyProgress,
   getCard,
   getMoment,
+  getPackedCard,
   type Progress,
   type ProgressChange,
 } from '@/domain/progress/progress';
 import { recordLessonAttempt, type LessonAttempt } from '@/domain/progress/recordLessonAttempt';
 import type { Settings } from '@/domain/progress/settings';
-import { markCardKnown, resetCard, type Card } from '@/domain/scheduling/card';
+import { resetCard } from '@/domain/scheduling/card';
+import {
+  getCardState,
+  getListNumber,
+  markCardKnown,
+  packCard,
+  type PackedCard,
+} from '@/domain/scheduling/packedCard';
 import type { Moment } from '@/domain/time/studyDay';
 import {
   createEmptySnapshot,
@@ -42,7 +50,7 @@ export interface ProgressState {
   /** Both "unmark" and "reset progress": the card becomes new and keeps its history. */
   resetWord(wordId: string): void;
   /** Reverts `markWordsKnown`, given the cards as they were. Skips any that is no longer known. */
-  restoreMarkedCards(previousCards: readonly Card[]): void;
+  restoreMarkedCards(previousCards: readonly PackedCard[]): void;
   /** Rejects, with nothing changed, if a write fails. */
   importProgress(snapshot: ProgressSnapshot, onProgress?: CompletionListener): Promise<void>;
   /** Keeps the settings and the entitlement. Rejects, with nothing changed, if a write fails. */
@@ -105,15 +113,19 @@ export function createProgressStore(
 
       markWordsKnown: (wordIds) =>
         get().changeProgress(({ cards }) => ({
-          cards: wordIds.map((wordId) => markCardKnown(getCard(cards, wordId))),
+          cards: wordIds.map((wordId) => markCardKnown(getPackedCard(cards, wordId))),
         })),
 
       resetWord: (wordId) =>
-        get().changeProgress(({ cards }) => ({ cards: [resetCard(getCard(cards, wordId))] })),
+        get().changeProgress(({ cards }) => ({
+          cards: [packCard(resetCard(getCard(cards, wordId)))],
+        })),
 
       restoreMarkedCards: (previousCards) =>
         get().changeProgress(({ cards }) => ({
-          cards: previousCards.filter((card) => getCard(cards, card.wordId).state === 'known'),
+          cards: previousCards.filter(
+            (card) => getCardState(cards[getListNumber(card)]) === 'known',
+          ),
         })),
 
       async importProgress(snapshot, onProgress) {

@@ -9,6 +9,7 @@ import {
   getWordCard,
   gradeCurrentCard,
   launchPaidLearner,
+  listCards,
   readReviews,
   readSnapshot,
   waitForWrites,
@@ -96,14 +97,14 @@ describe('queue', () => {
     }
     clock.advanceDays(30);
     expect(getToday(stores).dueCount).toBe(600);
-    const { cards } = getProgress(stores);
+    const dueTimes = new Map(listCards(stores).map((card) => [card.wordId, card.due]));
 
     sessionActions.startSession(false);
     const wordIds = Array.from({ length: 123 }, () => gradeCurrentCard(stores, 'good'));
     sessionActions.finishSession();
 
-    const allDueTimes = cards.flatMap((card) => card?.due ?? []).sort((a, b) => a - b);
-    expect(wordIds.map((wordId) => cards[Number(wordId)]!.due)).toEqual(allDueTimes.slice(0, 123));
+    const allDueTimes = [...dueTimes.values()].sort((a, b) => a - b);
+    expect(wordIds.map((wordId) => dueTimes.get(wordId))).toEqual(allDueTimes.slice(0, 123));
     expect(getToday(stores).dueCount).toBe(477);
   });
 

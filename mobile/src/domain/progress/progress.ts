@@ -4,7 +4,14 @@ import {
   LESSON_COUNT,
   type CourseProgress,
 } from '../course/lessonProgress';
-import { createNewCard, type Card, type ReviewLog } from '../scheduling/card';
+import type { Card, ReviewLog } from '../scheduling/card';
+import {
+  createPackedCard,
+  getListNumber,
+  needsRecord,
+  unpackCard,
+  type PackedCard,
+} from '../scheduling/packedCard';
 import { getStudyDay, type Moment, type TimeZone } from '../time/studyDay';
 import { WORD_COUNT } from '../words/wordIds';
 import { getDailyTotals, hasActivity, replaceDailyTotals, type DailyTotals } from './dailyTotals';
@@ -28,7 +35,7 @@ export interface IdCounters {
 }
 
 /** Indexed by list number. A word with no entry is new. */
-export type CardTable = readonly (Card | undefined)[];
+export type CardTable = readonly (PackedCard | undefined)[];
 
 /** Everything that stays in memory. Review logs and session records stay in storage. */
 export interface Progress {
@@ -42,7 +49,7 @@ export interface Progress {
 
 /** One atomic change. Each field replaces the record with the same id. */
 export interface ProgressChange {
-  cards?: readonly Card[];
+  cards?: readonly PackedCard[];
   dailyTotals?: DailyTotals;
   addedReview?: ReviewLog;
   removedReviewId?: string;
@@ -53,8 +60,8 @@ export interface ProgressChange {
   counters?: IdCounters;
 }
 
-export function createCardTable(): (Card | undefined)[] {
-  return new Array<Card | undefined>(WORD_COUNT + 1).fill(undefined);
+export function createCardTable(): (PackedCard | undefined)[] {
+  return new Array<PackedCard | undefined>(WORD_COUNT + 1).fill(undefined);
 }
 
 export function createEmptyProgress(): Progress {
@@ -67,8 +74,13 @@ export function createEmptyProgress(): Progress {
   };
 }
 
+export function getPackedCard(cards: CardTable, wordId: string): PackedCard {
+  const listNumber = Number(wordId);
+  return cards[listNumber] ?? createPackedCard(listNumber);
+}
+
 export function getCard(cards: CardTable, wordId: string): Card {
-  return cards[Number(wordId)] ?? createNewCard(wordId);
+  return unpackCard(getPackedCard(cards, wordId));
 }
 
 /** True while the alphabet course is neither finished nor skipped. */
@@ -76,15 +88,10 @@ export function isCoursePending({ course, settings }: Progress): boolean {
   return !settings.courseSkipped && countCompletedLessons(course) < LESSON_COUNT;
 }
 
-/** A new card with no history needs no record. */
-export function needsRecord(card: Card): boolean {
-  return card.state !== 'new' || card.lastReviewId !== null;
-}
-
-function replaceCards(cards: CardTable, changedCards: readonly Card[]): CardTable {
+function replaceCards(cards: CardTable, changedCards: readonly PackedCard[]): CardTable {
   const nextCards = cards.slice();
   changedCards.forEach((card) => {
-    nextCards[Number(card.wordId)] = needsRecord(card) ? card : undefined;
+    nextCards[getListNumber(card)] = needsRecord(card) ? card : undefined;
   });
   return nextCards;
 }

@@ -67,12 +67,8 @@ export function resetCard(card: Card): Card {
   return { ...createNewCard(card.wordId), lastReviewId: card.lastReviewId };
 }
 
-export function markCardKnown(card: Card): Card {
-  return { ...card, state: 'known' };
-}
-
-export function isScheduled(card: Card): boolean {
-  return card.state !== 'new' && card.state !== 'known';
+export function isScheduled({ state }: Pick<Card, 'state'>): boolean {
+  return state !== 'new' && state !== 'known';
 }
 
 export function isInLearningStep(card: Card): boolean {

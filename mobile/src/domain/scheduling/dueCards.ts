@@ -1,19 +1,12 @@
 import type { CardTable } from '../progress/progress';
-import { isScheduled, type Card } from './card';
+import { getDueTime, type PackedCard } from './packedCard';
 
-export function filterDueCards(cards: CardTable, timestamp: number): Card[] {
-  return cards.filter(
-    (card): card is Card => card !== undefined && card.due <= timestamp && isScheduled(card),
-  );
+export function filterDueCards(cards: CardTable, timestamp: number): PackedCard[] {
+  return cards.filter((card): card is PackedCard => getDueTime(card) <= timestamp);
 }
 
 /** Returns the earliest due time of any scheduled card, or null if none is scheduled. */
 export function findNextDueTime(cards: CardTable): number | null {
-  let nextDueTime = Infinity;
-  for (const card of cards) {
-    if (card !== undefined && card.due < nextDueTime && isScheduled(card)) {
-      nextDueTime = card.due;
-    }
-  }
+  const nextDueTime = cards.reduce((time, card) => Math.min(time, getDueTime(card)), Infinity);
   return nextDueTime === Infinity ? null : nextDueTime;
 }

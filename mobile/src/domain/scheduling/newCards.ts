@@ -3,22 +3,18 @@ import type { CardTable, Progress } from '../progress/progress';
 import type { StudyDay } from '../time/studyDay';
 import { TOPIK_LEVELS, type TopikLevel } from '../words/word';
 import { WORD_ID_RANGES } from '../words/wordIds';
+import { getCardState } from './packedCard';
 
 export interface OpenLevel {
   level: TopikLevel;
   newWordCount: number;
 }
 
-export function isWordNew(cards: CardTable, listNumber: number): boolean {
-  const card = cards[listNumber];
-  return card === undefined || card.state === 'new';
-}
-
 function countNewWords(cards: CardTable, level: TopikLevel): number {
   const { first, last } = WORD_ID_RANGES[level];
   let newWordCount = 0;
   for (let listNumber = first; listNumber <= last; listNumber += 1) {
-    if (isWordNew(cards, listNumber)) {
+    if (getCardState(cards[listNumber]) === 'new') {
       newWordCount += 1;
     }
   }

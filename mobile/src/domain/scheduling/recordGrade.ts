@@ -2,6 +2,7 @@ import { getDailyTotals } from '../progress/dailyTotals';
 import { getCard, type Progress, type ProgressChange } from '../progress/progress';
 import { MINUTE_MS, type Moment } from '../time/studyDay';
 import type { Grade, ReviewKind } from './card';
+import { packCard } from './packedCard';
 import { scheduleCard } from './scheduleCard';
 
 /** A card left open for longer was not being studied, and would distort the learner's pace. */
@@ -27,7 +28,7 @@ export function recordGrade(progress: Progress, answer: Answer, now: Moment): Gr
   const reviewId = String(progress.counters.nextReviewId);
 
   return {
-    cards: [{ ...card, lastReviewId: reviewId }],
+    cards: [packCard({ ...card, lastReviewId: reviewId })],
     addedReview: {
       id: reviewId,
       wordId: answer.wordId,

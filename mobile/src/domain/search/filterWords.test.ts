@@ -4,6 +4,7 @@ import { loadLevel } from '@/content/words';
 
 import { createCardTable } from '../progress/progress';
 import { CARD_STATES, createNewCard } from '../scheduling/card';
+import { packCard } from '../scheduling/packedCard';
 import { createSearchIndex } from './createSearchIndex';
 import { EMPTY_FILTER, filterWords, getWordState } from './filterWords';
 
@@ -34,10 +35,12 @@ it('keeps exactly the matches of the level and the state, in their ranked order'
   });
   fc.assert(
     fc.property(fc.array(stateArbitrary, { minLength: 1 }), filterArbitrary, (states, filter) => {
-      const cards = createCardTable().map((_card, listNumber) => ({
-        ...createNewCard(String(listNumber)),
-        state: states[listNumber % states.length]!,
-      }));
+      const cards = createCardTable().map((_card, listNumber) =>
+        packCard({
+          ...createNewCard(String(listNumber)),
+          state: states[listNumber % states.length]!,
+        }),
+      );
       const matches = filterWords(indexes, cards, { ...EMPTY_FILTER, query: filter.query });
 
       expect(filterWords(indexes, cards, filter)).toEqual(

@@ -1,5 +1,6 @@
 import type { CardTable } from '../progress/progress';
 import type { CardState } from '../scheduling/card';
+import { getCardState } from '../scheduling/packedCard';
 import type { TopikLevel, Word } from '../words/word';
 import type { SearchIndex } from './createSearchIndex';
 import { searchWords } from './searchWords';
@@ -13,9 +14,9 @@ export interface WordFilter {
 
 export const EMPTY_FILTER: WordFilter = { query: '', level: null, state: null };
 
-/** Unlike `getCard`, it allocates nothing for a word with no record. */
+/** Unlike `getCard`, it allocates nothing. */
 export function getWordState(cards: CardTable, word: Word): CardState {
-  return cards[Number(word.id)]?.state ?? 'new';
+  return getCardState(cards[Number(word.id)]);
 }
 
 /** Returns the words that match all of `filter`, best match first. Each index holds one level. */

@@ -1,12 +1,14 @@
 import { getDailyTotals } from '../progress/dailyTotals';
 import {
   getCard,
+  getPackedCard,
   type Progress,
   type ProgressChange,
   type SessionRecord,
 } from '../progress/progress';
-import { isInLearningStep, markCardKnown, type Grade } from '../scheduling/card';
+import { isInLearningStep, type Grade } from '../scheduling/card';
 import { getNewCardAllowance } from '../scheduling/newCards';
+import { getCardState, markCardKnown, unpackCard } from '../scheduling/packedCard';
 import { recordGrade, type Answer } from '../scheduling/recordGrade';
 import type { Moment } from '../time/studyDay';
 import {
@@ -98,8 +100,8 @@ export function gradeCard(
   answer: Answer,
   now: Moment,
 ): SessionTransition {
-  const previousCard = getCard(progress.cards, answer.wordId);
-  const isNew = previousCard.state === 'new';
+  const previousCard = getPackedCard(progress.cards, answer.wordId);
+  const isNew = getCardState(previousCard) === 'new';
   const gradeChange = recordGrade(progress, answer, now);
   const record = {
     ...session.record,
@@ -117,6 +119,7 @@ export function gradeCard(
   }
 
   const queue = gradeChange.cards
+    .map(unpackCard)
     .filter(isInLearningStep)
     .reduce((result, card) => addLearningItem(result, card.wordId, card.due), session.queue);
   const undoChange: ProgressChange = {
@@ -149,7 +152,7 @@ export function markNewCardKnown(
   progress: Progress,
   wordId: string,
 ): SessionTransition {
-  const previousCard = getCard(progress.cards, wordId);
+  const previousCard = getPackedCard(progress.cards, wordId);
   return {
     change: { cards: [markCardKnown(previousCard)] },
     session: {

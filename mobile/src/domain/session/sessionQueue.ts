@@ -1,7 +1,8 @@
 import type { Progress } from '../progress/progress';
 import type { ReviewKind } from '../scheduling/card';
 import { filterDueCards } from '../scheduling/dueCards';
-import { isWordNew, iterateOpenLevels } from '../scheduling/newCards';
+import { iterateOpenLevels } from '../scheduling/newCards';
+import { getCardState, getDueTime, getListNumber } from '../scheduling/packedCard';
 import type { TopikLevel, Word } from '../words/word';
 import { findWordLevel } from '../words/wordIds';
 import { isBuildEligible } from './buildExercise';
@@ -28,8 +29,8 @@ export interface SessionQueue {
 
 export function listDueItems(progress: Progress, timestamp: number): QueueItem[] {
   return filterDueCards(progress.cards, timestamp)
-    .sort((first, second) => first.due - second.due)
-    .map((card) => ({ wordId: card.wordId, kind: 'flip' }));
+    .sort((first, second) => getDueTime(first) - getDueTime(second))
+    .map((card) => ({ wordId: String(getListNumber(card)), kind: 'flip' }));
 }
 
 /** Returns the next `count` new cards that are not in `queuedItems`, loading only the levels needed. */
@@ -46,7 +47,7 @@ export function listNewItems(
   const queuedWordIds = new Set(queuedItems.map((item) => item.wordId));
   for (const { level } of iterateOpenLevels(progress)) {
     for (const [index, word] of loadLevel(level).entries()) {
-      if (isWordNew(progress.cards, Number(word.id)) && !queuedWordIds.has(word.id)) {
+      if (getCardState(progress.cards[Number(word.id)]) === 'new' && !queuedWordIds.has(word.id)) {
         const isBuild = isBuildEligible(word) && (index + 1) % BUILD_PERIOD === 0;
         items.push({ wordId: word.id, kind: isBuild ? 'build' : 'flip' });
         if (items.length === count) {

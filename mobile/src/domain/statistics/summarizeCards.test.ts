@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { createMoment } from '../../../test/moments';
 import { createCardTable } from '../progress/progress';
 import { CARD_STATES, createNewCard, isScheduled, type Card } from '../scheduling/card';
+import { packCard } from '../scheduling/packedCard';
 import { DAY_MS, getStudyDay } from '../time/studyDay';
 import { findWordLevel, WORD_COUNT } from '../words/wordIds';
 import { summarizeCards } from './summarizeCards';
@@ -12,7 +13,7 @@ const NOW = createMoment('2027-03-26T12:00+01:00', 'Europe/Berlin');
 
 function createTable(cards: readonly Card[]) {
   const table = createCardTable();
-  cards.forEach((card) => (table[Number(card.wordId)] = card));
+  cards.forEach((card) => (table[Number(card.wordId)] = packCard(card)));
   return table;
 }
 

@@ -1,5 +1,6 @@
 import type { CardTable } from '../progress/progress';
-import { isScheduled, type CardState } from '../scheduling/card';
+import type { CardState } from '../scheduling/card';
+import { getCardState, getDueTime } from '../scheduling/packedCard';
 import { getStudyDayStart, type Moment, type StudyDay } from '../time/studyDay';
 import { TOPIK_LEVELS, type TopikLevel } from '../words/word';
 import { getLevelWordCount, WORD_ID_RANGES } from '../words/wordIds';
@@ -50,9 +51,10 @@ export function summarizeCards(cards: CardTable, now: Moment): CardSummary {
     const { first, last } = WORD_ID_RANGES[level];
     for (let listNumber = first; listNumber <= last; listNumber += 1) {
       const card = cards[listNumber];
-      stateCounts[card?.state ?? 'new'] += 1;
-      if (card !== undefined && card.due < forecastEndTime && isScheduled(card)) {
-        addToForecast(card.due);
+      stateCounts[getCardState(card)] += 1;
+      const due = getDueTime(card);
+      if (due < forecastEndTime) {
+        addToForecast(due);
       }
     }
     const wordCount = getLevelWordCount(level);

@@ -2,6 +2,7 @@ import { createMoment } from '../../../test/moments';
 import { createDailyTotals } from '../progress/dailyTotals';
 import { applyProgressChange, createEmptyProgress } from '../progress/progress';
 import { createNewCard, type Card, type CardState } from '../scheduling/card';
+import { packCard } from '../scheduling/packedCard';
 import { WORD_COUNT } from '../words/wordIds';
 import { getTodaySummary } from './todaySummary';
 
@@ -12,7 +13,7 @@ function createProgress(state: CardState, cardCount: number) {
     ...createNewCard(String(index + 1)),
     state,
   }));
-  return applyProgressChange(createEmptyProgress(), { cards });
+  return applyProgressChange(createEmptyProgress(), { cards: cards.map(packCard) });
 }
 
 it('takes the current level from the next new card', () => {

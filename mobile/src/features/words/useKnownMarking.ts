@@ -1,28 +1,33 @@
 import { useMemo, useState } from 'react';
 
-import { getCard, type CardTable } from '@/domain/progress/progress';
-import type { Card } from '@/domain/scheduling/card';
+import { getPackedCard, type CardTable } from '@/domain/progress/progress';
+import { getListNumber, type PackedCard } from '@/domain/scheduling/packedCard';
 import { useServices, useStores } from '@/stores/AppContext';
 
 interface Marking {
-  previousCards: Card[];
+  previousCards: PackedCard[];
   /** The table just after the marking. */
   markedCards: CardTable;
 }
 
 interface KnownMarking {
   /** The cards of the last marking, as they were before it. */
-  restorableCards: Card[];
+  restorableCards: PackedCard[];
   markKnown(wordIds: readonly string[]): void;
   undoMarking(): void;
   dismissMarking(): void;
 }
 
 /** A card that has changed since the marking, also by an import or erase, is not restorable. */
-function listRestorableCards({ previousCards, markedCards }: Marking, cards: CardTable): Card[] {
+function listRestorableCards(
+  { previousCards, markedCards }: Marking,
+  cards: CardTable,
+): PackedCard[] {
   return cards === markedCards
     ? previousCards
-    : previousCards.filter(({ wordId }) => cards[Number(wordId)] === markedCards[Number(wordId)]);
+    : previousCards.filter(
+        (card) => cards[getListNumber(card)] === markedCards[getListNumber(card)],
+      );
 }
 
 /** Marks words as known, with one level of undo. `cards` is the current table. */
@@ -38,7 +43,7 @@ export function useKnownMarking(cards: CardTable): KnownMarking {
   return {
     restorableCards,
     markKnown(wordIds) {
-      const previousCards = wordIds.map((wordId) => getCard(cards, wordId));
+      const previousCards = wordIds.map((wordId) => getPackedCard(cards, wordId));
       progressStore.getState().markWordsKnown(wordIds);
       setMarking({ previousCards, markedCards: progressStore.getState().progress.cards });
       haptics.playHaptic('success');

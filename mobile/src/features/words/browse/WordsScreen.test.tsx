@@ -7,7 +7,13 @@ import type { AppStores } from '@/stores/createStores';
 
 import { createFakeServices } from '../../../../test/fakes/createFakeServices';
 import { advanceTimers, renderApp, seedLearner } from '../../../../test/renderApp';
-import { completeSession, getProgress, getWordCard, launchStores } from '../../../../test/stores';
+import {
+  completeSession,
+  getProgress,
+  getWordCard,
+  launchStores,
+  listCards,
+} from '../../../../test/stores';
 import { pressControls } from '../../../../test/wordScreens';
 
 // Jest has no layout engine. These sizes make FlashList mount a few rows.
@@ -40,7 +46,7 @@ async function typeQuery(query: string) {
 }
 
 function countKnownCards(stores: AppStores) {
-  return getProgress(stores).cards.filter((card) => card?.state === 'known').length;
+  return listCards(stores).filter((card) => card.state === 'known').length;
 }
 
 describe('search and filters', () => {

@@ -11,6 +11,7 @@ import { useChangeAnnouncement } from '@/components/useAnnouncement';
 import { findWord } from '@/content/words';
 import { getCard } from '@/domain/progress/progress';
 import { isScheduled } from '@/domain/scheduling/card';
+import { unpackCard } from '@/domain/scheduling/packedCard';
 import type { Word } from '@/domain/words/word';
 import { useStopAudioOnBlur } from '@/features/audio/audioHooks';
 import { navigateBack } from '@/features/shell/navigation';
@@ -39,7 +40,7 @@ function WordDetail({ word }: { word: Word }): ReactElement {
   useChangeAnnouncement(`${word.spelling}: ${STATE_STYLES[card.state].label}`);
 
   // Unmarking makes a card new, so a second tap would discard its schedule; an undo restores it.
-  const canUndo = restorableCards.some(isScheduled);
+  const canUndo = restorableCards.map(unpackCard).some(isScheduled);
 
   function renderAction(): ReactElement {
     if (card.state !== 'known') {
