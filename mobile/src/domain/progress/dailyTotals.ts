@@ -32,7 +32,7 @@ export function hasActivity(totals: DailyTotals): boolean {
 }
 
 /** Returns where `studyDay` is, or belongs, in the ascending `history`. Recent days are fastest. */
-function findInsertionIndex(history: readonly DailyTotals[], studyDay: StudyDay): number {
+export function findInsertionIndex(history: readonly DailyTotals[], studyDay: StudyDay): number {
   return history.findLastIndex((totals) => totals.studyDay < studyDay) + 1;
 }
 

@@ -1,4 +1,4 @@
-import type { DailyTotals } from '../progress/dailyTotals';
+import { findInsertionIndex, type DailyTotals } from '../progress/dailyTotals';
 import { DAY_MS, getWeekday, type StudyDay } from '../time/studyDay';
 
 export const DAYS_PER_WEEK = 7;
@@ -54,7 +54,7 @@ function listCalendarDays(
   dayCount: number,
   today: StudyDay,
 ): CalendarDay[] {
-  const startIndex = history.findLastIndex((totals) => totals.studyDay < firstDay) + 1;
+  const startIndex = findInsertionIndex(history, firstDay);
   const studiedDays = new Set(
     history.slice(startIndex, startIndex + dayCount).map((totals) => totals.studyDay),
   );
