@@ -1,14 +1,16 @@
+import { SerialQueue } from '@/domain/SerialQueue';
+
 /**
  * Runs storage operations one at a time. A write that fails stays at the head of the queue, and is
  * retried before any later operation, so storage never skips a change.
  */
 export class WriteQueue {
   private readonly pendingWrites: (() => Promise<void>)[] = [];
-  private lastOperation: Promise<unknown> = Promise.resolve();
+  private readonly operations = new SerialQueue();
 
   /** Resolves once `writes` are stored. After a rejection they remain queued. */
   enqueueWrites(writes: readonly (() => Promise<void>)[]): Promise<void> {
-    return this.runInOrder(() => {
+    return this.operations.runInOrder(() => {
       this.pendingWrites.push(...writes);
       return this.drainWrites();
     });
@@ -16,17 +18,10 @@ export class WriteQueue {
 
   /** Runs `operation` after every earlier write is stored. It is not retried. */
   runAfterWrites<Result>(operation: () => Promise<Result>): Promise<Result> {
-    return this.runInOrder(async () => {
+    return this.operations.runInOrder(async () => {
       await this.drainWrites();
       return operation();
     });
-  }
-
-  private runInOrder<Result>(operation: () => Promise<Result>): Promise<Result> {
-    const result = this.lastOperation.then(operation);
-    // The caller receives the rejection through `result`.
-    this.lastOperation = result.catch(() => undefined);
-    return result;
   }
 
   private async drainWrites(): Promise<void> {
