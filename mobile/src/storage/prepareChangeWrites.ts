@@ -9,8 +9,8 @@ import { cardTable, dailyTotalsTable, reviewTable, sessionTable } from './tables
 
 const RECORD_NAMES = ['course', 'settings', 'counters'] as const;
 
-/** Keeps the journal of a bulk change under 256 KB. */
-const MAX_CARD_CHUNKS_PER_TRANSACTION = 48;
+/** Keeps each transaction of a bulk change within a frame, and its journal under 256 KB. */
+const MAX_CARD_CHUNKS_PER_TRANSACTION = 32;
 
 /** Splits a change to many cards into transactions. Any other change stays one transaction. */
 export function splitChange({ cards = [], ...rest }: ProgressChange): ProgressChange[] {

@@ -7,19 +7,14 @@ import {
   getCard,
   getMoment,
   getPackedCard,
+  type CardTable,
   type Progress,
   type ProgressChange,
 } from '@/domain/progress/progress';
 import { recordLessonAttempt, type LessonAttempt } from '@/domain/progress/recordLessonAttempt';
 import type { Settings } from '@/domain/progress/settings';
 import { resetCard } from '@/domain/scheduling/card';
-import {
-  getCardState,
-  getListNumber,
-  markCardKnown,
-  packCard,
-  type PackedCard,
-} from '@/domain/scheduling/packedCard';
+import { getCardState, markCardKnown, packCard } from '@/domain/scheduling/packedCard';
 import type { Moment } from '@/domain/time/studyDay';
 import {
   createEmptySnapshot,
@@ -49,8 +44,8 @@ export interface ProgressState {
   markWordsKnown(wordIds: readonly string[]): void;
   /** Both "unmark" and "reset progress": the card becomes new and keeps its history. */
   resetWord(wordId: string): void;
-  /** Reverts `markWordsKnown`, given the cards as they were. Skips any that is no longer known. */
-  restoreMarkedCards(previousCards: readonly PackedCard[]): void;
+  /** Reverts `markWordsKnown`, given the table before it. Skips any word that is no longer known. */
+  restoreMarkedCards(wordIds: readonly string[], previousCards: CardTable): void;
   /** Rejects, with nothing changed, if a write fails. */
   importProgress(snapshot: ProgressSnapshot, onProgress?: CompletionListener): Promise<void>;
   /** Keeps the settings and the entitlement. Rejects, with nothing changed, if a write fails. */
@@ -121,11 +116,11 @@ export function createProgressStore(
           cards: [packCard(resetCard(getCard(cards, wordId)))],
         })),
 
-      restoreMarkedCards: (previousCards) =>
+      restoreMarkedCards: (wordIds, previousCards) =>
         get().changeProgress(({ cards }) => ({
-          cards: previousCards.filter(
-            (card) => getCardState(cards[getListNumber(card)]) === 'known',
-          ),
+          cards: wordIds
+            .filter((wordId) => getCardState(cards[Number(wordId)]) === 'known')
+            .map((wordId) => getPackedCard(previousCards, wordId)),
         })),
 
       async importProgress(snapshot, onProgress) {

@@ -1,33 +1,33 @@
 import { useMemo, useState } from 'react';
 
-import { getPackedCard, type CardTable } from '@/domain/progress/progress';
-import { getListNumber, type PackedCard } from '@/domain/scheduling/packedCard';
+import type { CardTable } from '@/domain/progress/progress';
 import { useServices, useStores } from '@/stores/AppContext';
 
 interface Marking {
-  previousCards: PackedCard[];
-  /** The table just after the marking. */
+  wordIds: readonly string[];
+  /** The tables just before and just after the marking. */
+  previousCards: CardTable;
   markedCards: CardTable;
 }
 
 interface KnownMarking {
-  /** The cards of the last marking, as they were before it. */
-  restorableCards: PackedCard[];
+  /** The words of the last marking that an undo would restore. */
+  restorableWordIds: readonly string[];
+  /** The table before the last marking, or the current one if there is none. */
+  previousCards: CardTable;
   markKnown(wordIds: readonly string[]): void;
   undoMarking(): void;
   dismissMarking(): void;
 }
 
 /** A card that has changed since the marking, also by an import or erase, is not restorable. */
-function listRestorableCards(
-  { previousCards, markedCards }: Marking,
+function listRestorableWordIds(
+  { wordIds, markedCards }: Marking,
   cards: CardTable,
-): PackedCard[] {
+): readonly string[] {
   return cards === markedCards
-    ? previousCards
-    : previousCards.filter(
-        (card) => cards[getListNumber(card)] === markedCards[getListNumber(card)],
-      );
+    ? wordIds
+    : wordIds.filter((wordId) => cards[Number(wordId)] === markedCards[Number(wordId)]);
 }
 
 /** Marks words as known, with one level of undo. `cards` is the current table. */
@@ -35,21 +35,23 @@ export function useKnownMarking(cards: CardTable): KnownMarking {
   const { haptics } = useServices();
   const { progressStore } = useStores();
   const [marking, setMarking] = useState<Marking | null>(null);
-  const restorableCards = useMemo(
-    () => (marking ? listRestorableCards(marking, cards) : []),
+  const restorableWordIds = useMemo(
+    () => (marking ? listRestorableWordIds(marking, cards) : []),
     [marking, cards],
   );
+  const previousCards = marking?.previousCards ?? cards;
 
   return {
-    restorableCards,
+    restorableWordIds,
+    previousCards,
     markKnown(wordIds) {
-      const previousCards = wordIds.map((wordId) => getPackedCard(cards, wordId));
       progressStore.getState().markWordsKnown(wordIds);
-      setMarking({ previousCards, markedCards: progressStore.getState().progress.cards });
+      const markedCards = progressStore.getState().progress.cards;
+      setMarking({ wordIds, previousCards: cards, markedCards });
       haptics.playHaptic('success');
     },
     undoMarking() {
-      progressStore.getState().restoreMarkedCards(restorableCards);
+      progressStore.getState().restoreMarkedCards(restorableWordIds, previousCards);
       setMarking(null);
     },
     dismissMarking: () => setMarking(null),

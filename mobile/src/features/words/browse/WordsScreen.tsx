@@ -29,7 +29,7 @@ export function WordsScreen(): ReactElement {
   const words = useMemo(() => filterWords(indexes, cards, filter), [indexes, cards, filter]);
   const selection = useSelection();
   const { selectedIds, selectWords, endSelection } = selection;
-  const { restorableCards, markKnown, undoMarking, dismissMarking } = useKnownMarking(cards);
+  const { restorableWordIds, markKnown, undoMarking, dismissMarking } = useKnownMarking(cards);
   const countLabel = isLoading ? 'Loading words…' : formatCount(words.length, 'word');
   useChangeAnnouncement(countLabel);
 
@@ -52,11 +52,11 @@ export function WordsScreen(): ReactElement {
         />
       );
     }
-    return restorableCards.length > 0 ? (
+    return restorableWordIds.length > 0 ? (
       <DoubleTapGuard>
         <View className="px-5 py-2">
           <UndoBar
-            wordCount={restorableCards.length}
+            wordCount={restorableWordIds.length}
             onUndo={undoMarking}
             onDismiss={dismissMarking}
           />

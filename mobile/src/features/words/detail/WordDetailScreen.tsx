@@ -11,7 +11,6 @@ import { useChangeAnnouncement } from '@/components/useAnnouncement';
 import { findWord } from '@/content/words';
 import { getCard } from '@/domain/progress/progress';
 import { isScheduled } from '@/domain/scheduling/card';
-import { unpackCard } from '@/domain/scheduling/packedCard';
 import type { Word } from '@/domain/words/word';
 import { useStopAudioOnBlur } from '@/features/audio/audioHooks';
 import { navigateBack } from '@/features/shell/navigation';
@@ -32,15 +31,14 @@ function WordDetail({ word }: { word: Word }): ReactElement {
   const { progressStore } = useStores();
   const { progress, now } = useProgress();
   const card = getCard(progress.cards, word.id);
-  const { restorableCards, markKnown, undoMarking, dismissMarking } = useKnownMarking(
-    progress.cards,
-  );
+  const { restorableWordIds, previousCards, markKnown, undoMarking, dismissMarking } =
+    useKnownMarking(progress.cards);
   useStopAudioOnBlur();
   useWordQueryReset();
   useChangeAnnouncement(`${word.spelling}: ${STATE_STYLES[card.state].label}`);
 
   // Unmarking makes a card new, so a second tap would discard its schedule; an undo restores it.
-  const canUndo = restorableCards.map(unpackCard).some(isScheduled);
+  const canUndo = restorableWordIds.length > 0 && isScheduled(getCard(previousCards, word.id));
 
   function renderAction(): ReactElement {
     if (card.state !== 'known') {
