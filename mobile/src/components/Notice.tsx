@@ -15,6 +15,8 @@ interface NoticeProps extends PropsWithChildren {
   tone?: Tone;
   /** Set on the result of an action, so that a screen reader speaks it when it appears. */
   isAnnounced?: boolean;
+  /** Set in a bar that does not scroll, where large text would cover the content. */
+  isCompact?: boolean;
 }
 
 /** A tinted note inside a screen. The children follow the message. */
@@ -24,6 +26,7 @@ export function Notice({
   message,
   tone = 'brand',
   isAnnounced = false,
+  isCompact = false,
   children,
 }: NoticeProps): ReactElement {
   const { tintClassName, textColor } = TONES[tone];
@@ -35,11 +38,21 @@ export function Notice({
     >
       <View className="flex-row items-center gap-2">
         <Icon name={icon} size={14} color={textColor} />
-        <AppText variant="caption" weight="heavy" color={textColor} className="shrink">
+        <AppText
+          isCompact={isCompact}
+          variant="caption"
+          weight="heavy"
+          color={textColor}
+          className="shrink"
+        >
           {title}
         </AppText>
       </View>
-      {message !== undefined && <LetterText variant="caption">{message}</LetterText>}
+      {message !== undefined && (
+        <LetterText isCompact={isCompact} variant="caption">
+          {message}
+        </LetterText>
+      )}
       {children}
     </View>
   );

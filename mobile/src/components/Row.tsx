@@ -108,6 +108,7 @@ export function SwitchRow({ isOn, onChange, ...content }: SwitchRowProps): React
         <View aria-hidden className="pointer-events-none">
           <Switch
             value={isOn}
+            ios_backgroundColor={colors.muted}
             thumbColor={colors.paper}
             trackColor={{ false: colors.muted, true: colors['success-edge'] }}
           />

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { TONES, type Tone } from '@/theme/tones';
 
 import { AppText } from './AppText';
+import { FittedText } from './FittedText';
 import { Icon } from './Icon';
 import { Panel } from './Panel';
 
@@ -22,12 +22,10 @@ export function StatTile({ icon, tone, value, label }: StatTileProps): ReactElem
       accessibilityLabel={`${label}: ${value}`}
       className="w-20 grow items-center px-1 py-3"
     >
-      <View className="flex-row flex-wrap items-center justify-center gap-x-1.5">
-        <Icon name={icon} size={15} color={TONES[tone].textColor} />
-        <AppText isCompact variant="heading">
-          {value}
-        </AppText>
-      </View>
+      <Icon name={icon} size={18} color={TONES[tone].textColor} />
+      <FittedText isCompact variant="heading" className="mt-1 text-center">
+        {value}
+      </FittedText>
       <AppText isCompact variant="caption" color="muted" className="text-center">
         {label}
       </AppText>

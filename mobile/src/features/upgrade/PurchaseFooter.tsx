@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Footer } from '@/components/Footer';
-import { Icon } from '@/components/Icon';
+import { Notice } from '@/components/Notice';
 import { useAnnouncement } from '@/components/useAnnouncement';
 import type { ProductOffer } from '@/services/billing';
 
@@ -31,23 +30,6 @@ const NOTICES: Partial<Record<TransactionStatus, NoticeContent>> = {
     message: 'This store account has no active plan. Is it the one you bought with?',
   },
 };
-
-/** Unlike `Notice`, its text is compact: the footer does not scroll, and would cover the plans. */
-function FooterNotice({ icon, title, message }: NoticeContent): ReactElement {
-  return (
-    <View accessible className="rounded-tile bg-warning-tint px-4 py-2">
-      <View className="flex-row items-center gap-2">
-        <Icon name={icon} size={14} color="warning-text" />
-        <AppText isCompact variant="caption" weight="heavy" color="warning-text" className="shrink">
-          {title}
-        </AppText>
-      </View>
-      <AppText isCompact variant="caption">
-        {message}
-      </AppText>
-    </View>
-  );
-}
 
 interface PurchaseFooterProps {
   transaction: Transaction;
@@ -90,7 +72,7 @@ export function PurchaseFooter(props: PurchaseFooterProps): ReactElement {
 
   return (
     <Footer>
-      {notice && notice !== offersNotice && <FooterNotice {...notice} />}
+      {notice && notice !== offersNotice && <Notice isCompact tone="warning" {...notice} />}
       <MainButton {...props} />
       {offer && (
         <AppText isCompact variant="small" color="muted" className="text-center">
