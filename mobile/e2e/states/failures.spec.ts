@@ -8,6 +8,7 @@ import {
   pressButton,
   pressPanelButton,
 } from '../support/appActions';
+import { failStorageReads } from '../support/failStorageReads';
 import { createSampleLearner } from '../support/learners';
 import { gradeFlipCard } from '../support/sessionActions';
 import { stateTest as test } from '../support/test';
@@ -37,15 +38,7 @@ test('data from a newer version', async ({ page, inspectState }) => {
 });
 
 test('unreadable storage', async ({ page, inspectState }) => {
-  await page.addInitScript((unreadableKey) => {
-    const { getItem } = Storage.prototype;
-    Storage.prototype.getItem = function (key) {
-      if (key === unreadableKey) {
-        throw new Error(`Simulated failure: key "${key}" is unreadable.`);
-      }
-      return getItem.call(this, key);
-    };
-  }, COURSE_KEY);
+  await page.addInitScript(failStorageReads, COURSE_KEY);
   await launchApp(page, '/', { learner });
   await inspectState('failure-load', 'Couldn’t open your progress');
 });

@@ -33,6 +33,16 @@ test('the free session @large-text', async ({ page, inspectState }) => {
   await inspectState('session-summary-free', 'That was your free session');
 });
 
+test('ten minutes into the free session', async ({ page, inspectState }) => {
+  await launchApp(page, '/session', { learner: createNewLearner({ courseSkipped: true }) });
+  await pressButton(page, 'Start my free session');
+  for (const word of FIRST_WORDS.slice(0, 5)) {
+    await pressPanelButton(page, '+10 min');
+    await passCard(page, word);
+  }
+  await inspectState('session-break-offer-free', 'That’s your ten minutes');
+});
+
 test('the free session before the course', async ({ page, inspectState }) => {
   await launchApp(page, '/session', { learner: createNewLearner() });
   await inspectState('session-free-intro-course-pending', 'Finish the alphabet first');
@@ -83,6 +93,8 @@ test('a Build', async ({ page, inspectState }) => {
 test('a session of reviews', async ({ page, inspectState }) => {
   await launchApp(page, '/session', { learner: createSampleLearner('backlog', LIFETIME_PLAN) });
   await inspectState('session-card-review', 'Peek at romanization');
+  await pressButton(page, 'Peek at romanization');
+  await inspectState('session-card-peeked', 'Show answer');
   // One card counts for at most two of the ten minutes.
   for (const gradeLabel of ['Good', 'Hard', 'Good', 'Easy', 'Again']) {
     await pressPanelButton(page, '+10 min');

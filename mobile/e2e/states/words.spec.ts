@@ -1,9 +1,8 @@
-import type { Page } from '@playwright/test';
-
 import { getChunkKeyPrefix } from '@/storage/keys';
 
 import { API_URL } from '../support/addresses';
 import { expectText, getControl, launchApp, pressButton, pressRadio } from '../support/appActions';
+import { failStorageReads } from '../support/failStorageReads';
 import { createNewLearner, createSampleLearner } from '../support/learners';
 import { SCHOOL, SCHOOL_DEFINITIONS } from '../support/school';
 import { suspendLongTimeouts } from '../support/suspendLongTimeouts';
@@ -11,18 +10,6 @@ import { stateTest as test } from '../support/test';
 
 const DEFINITIONS_URL = `${API_URL}/definitions?*`;
 const WORD_PATH = `/word/${SCHOOL.id}`;
-
-function failStorageReads(page: Page, keyPrefix: string) {
-  return page.evaluate((unreadablePrefix) => {
-    const { getItem } = Storage.prototype;
-    Storage.prototype.getItem = function (key) {
-      if (key.startsWith(unreadablePrefix)) {
-        throw new Error(`Simulated failure: key "${key}" is unreadable.`);
-      }
-      return getItem.call(this, key);
-    };
-  }, keyPrefix);
-}
 
 test('the word list @large-text', async ({ page, inspectState }) => {
   await launchApp(page, '/words', { learner: createSampleLearner('threeMonths') });
@@ -91,7 +78,7 @@ test('a word with an unreadable history, marked as known', async ({ page, inspec
   await launchApp(page, '/words', { learner: createSampleLearner('threeMonths') });
   await page.getByRole('searchbox').fill(SCHOOL.spelling);
   // A seeded learner is imported, which writes generation 1.
-  await failStorageReads(page, getChunkKeyPrefix(1, 'reviews'));
+  await page.evaluate(failStorageReads, getChunkKeyPrefix(1, 'reviews'));
   await pressButton(page, /^학교, /);
   await inspectState('word-history-failed', 'Couldn’t open the history');
   await pressButton(page, 'Mark as known');

@@ -25,7 +25,9 @@ function measureScrollRange() {
 
 /** Runs in the page. A press may have scrolled its control into view. */
 function resetScrollPositions() {
-  document.querySelectorAll('div').forEach((element) => element.scrollTo(0, 0));
+  document
+    .querySelectorAll('div')
+    .forEach((element) => (element.scrollTop = element.scrollLeft = 0));
 }
 
 function saveImage(page: Page, fileName: string, height: number) {
