@@ -1,6 +1,6 @@
 import { DAY_MS, MINUTE_MS } from '@/domain/time/studyDay';
 
-import { formatCount, formatDuration, formatInterval } from './formatText';
+import { formatCount, formatDuration, formatInterval, formatMinutes } from './formatText';
 
 it.each([
   [10 * MINUTE_MS, '10 min'],
@@ -10,6 +10,16 @@ it.each([
   [365 * DAY_MS, '1 year'],
 ])('formats an interval of %d ms as %s', (intervalMs, expected) => {
   expect(formatInterval(intervalMs)).toBe(expected);
+});
+
+it.each([
+  [1, '1 minute', '1\u00a0min'],
+  [119, '119 minutes', '119\u00a0min'],
+  [120, '2 hours', '2\u00a0h'],
+  [861, '14 hours', '14\u00a0h'],
+])('formats %d minutes as %s', (minuteCount, expected, expectedShort) => {
+  expect(formatMinutes(minuteCount)).toBe(expected);
+  expect(formatMinutes(minuteCount, { isShort: true })).toBe(expectedShort);
 });
 
 it('groups thousands in a count', () => {

@@ -1,5 +1,6 @@
 import { DAY_MS, MINUTE_MS } from '@/domain/time/studyDay';
 
+const MINUTES_PER_HOUR = 60;
 const DAYS_PER_MONTH = 30.4;
 const DAYS_PER_YEAR = 365;
 
@@ -16,6 +17,14 @@ export function formatCount(count: number, noun: string): string {
 /** 0.9 is "90%". */
 export function formatPercent(fraction: number): string {
   return `${Math.round(fraction * 100)}%`;
+}
+
+/** Uses whole hours from two hours on. `isShort` gives "61 min", which never wraps. */
+export function formatMinutes(minuteCount: number, { isShort = false } = {}): string {
+  const isLong = minuteCount >= 2 * MINUTES_PER_HOUR;
+  const count = isLong ? Math.round(minuteCount / MINUTES_PER_HOUR) : minuteCount;
+  const [unit, shortUnit] = isLong ? ['hour', 'h'] : ['minute', 'min'];
+  return isShort ? `${count}\u00a0${shortUnit}` : formatCount(count, unit);
 }
 
 export function formatInterval(intervalMs: number): string {

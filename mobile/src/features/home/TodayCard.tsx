@@ -8,7 +8,7 @@ import { FittedText } from '@/components/FittedText';
 import { TextButton } from '@/components/TextButton';
 import type { TodaySummary } from '@/domain/statistics/todaySummary';
 
-import { formatCount, formatNumber } from '../formatting/formatText';
+import { formatMinutes, formatNumber } from '../formatting/formatText';
 import { getSessionHref, getUpgradeHref, type SessionMode } from '../session/sessionRoutes';
 import { useSessionAccess } from '../session/useSessionAccess';
 
@@ -59,9 +59,7 @@ export function TodayCard({ summary, nextReviewText }: TodayCardProps): ReactEle
           {ACCESS_CAPTIONS[access]}
         </AppText>
         <AppText role="heading" variant="title" color="on-fill">
-          {estimatedMinutes > 0
-            ? `About ${formatCount(estimatedMinutes, 'minute')}`
-            : 'All caught up'}
+          {estimatedMinutes > 0 ? `About ${formatMinutes(estimatedMinutes)}` : 'All caught up'}
         </AppText>
         {note !== undefined && (
           <AppText variant="caption" color="on-fill">
@@ -81,7 +79,7 @@ export function TodayCard({ summary, nextReviewText }: TodayCardProps): ReactEle
       />
       {summary.shouldOfferReviewsOnly && (
         <TextButton
-          label={`Reviews only today · ${reviewsOnlyMinutes}\u00a0min`}
+          label={`Reviews only today · ${formatMinutes(reviewsOnlyMinutes, { isShort: true })}`}
           color="on-fill"
           className="-mb-3 -mt-2 py-2"
           onPress={() => openSession('reviews')}

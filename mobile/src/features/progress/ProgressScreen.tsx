@@ -11,7 +11,7 @@ import type { DayValue } from '@/domain/statistics/summarizeCards';
 import type { StudyDay } from '@/domain/time/studyDay';
 import { useProgress } from '@/stores/useProgress';
 
-import { formatCount, formatNumber } from '../formatting/formatText';
+import { formatCount, formatMinutes, formatNumber } from '../formatting/formatText';
 import { CalendarPanel } from './CalendarPanel';
 import { ChartPanel } from './ChartPanel';
 import { FirstDayCard } from './FirstDayCard';
@@ -86,7 +86,7 @@ function MinutesPanel({
       {minutes > 0 && <WeekChart days={days} today={today} unit="minute" tone="vowel" />}
       {totalMinutes > 0 && (
         <AppText variant="caption" color="muted">
-          {formatCount(totalMinutes, 'minute')} since your first day
+          {formatMinutes(totalMinutes)} since your first day
         </AppText>
       )}
     </ChartPanel>
