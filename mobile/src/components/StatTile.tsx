@@ -20,13 +20,13 @@ export function StatTile({ icon, tone, value, label }: StatTileProps): ReactElem
     <Panel
       accessible
       accessibilityLabel={`${label}: ${value}`}
-      className="w-20 grow items-center px-1 py-3"
+      className="w-20 grow items-center py-3"
     >
       <Icon name={icon} size={18} color={TONES[tone].textColor} />
       <FittedText isCompact variant="heading" className="mt-1 text-center">
         {value}
       </FittedText>
-      <AppText isCompact variant="caption" color="muted" className="text-center">
+      <AppText isCompact variant="caption" color="muted" className="px-1 text-center">
         {label}
       </AppText>
     </Panel>
