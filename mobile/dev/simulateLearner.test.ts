@@ -1,5 +1,4 @@
 import { getCurrentStreak } from '@/domain/statistics/streak';
-import { findRowError } from '@/storage/table';
 import { dailyTotalsTable, TABLE_NAMES, TABLES } from '@/storage/tables';
 
 import { createFakeServices } from '../test/fakes/createFakeServices';
@@ -39,7 +38,7 @@ it.each([0, 10])('returns only valid rows with %i new words a day', (newPerDay) 
   const snapshot = simulateLearner({ dayCount: 30, newPerDay, endTime });
 
   const errors = TABLE_NAMES.flatMap((name) =>
-    snapshot[name].flatMap((row) => findRowError(TABLES[name], row) ?? []),
+    snapshot[name].flatMap((row) => TABLES[name].findRowsError([row]) ?? []),
   );
   expect(errors).toEqual([]);
   expect(snapshot.cards).toHaveLength(30 * newPerDay);

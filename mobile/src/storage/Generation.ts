@@ -1,14 +1,7 @@
 import type { JournaledStorage, Write } from './JournaledStorage';
 import { getChunkKeyPrefix, getRecordKey } from './keys';
 import { serializeValue, type Validator } from './storedValue';
-import {
-  concatArrays,
-  findRowsError,
-  groupByChunk,
-  validateRows,
-  type Row,
-  type Table,
-} from './table';
+import { concatArrays, groupByChunk, validateRows, type Row, type Table } from './table';
 
 /** The new row for an id, or null to delete it. */
 export type RowChange = [id: number, row: Row | null];
@@ -19,7 +12,7 @@ const ROWS_PER_TASK = 1_500;
 /** Storing a row that fails validation would make its whole chunk unreadable. */
 function assertValidChanges(table: Table<unknown>, changes: readonly RowChange[]): void {
   const rows = changes.map((change) => change[1]).filter((row) => row !== null);
-  const rowError = findRowsError(table, rows);
+  const rowError = table.findRowsError(rows);
   if (rowError) {
     throw new RangeError(`Invalid row in table "${table.name}": ${rowError}.`);
   }

@@ -9,7 +9,7 @@ import {
 import { ProgressFileError, type ProgressFileSection } from './progressFileError';
 import { courseSchema, settingsSchema, timestampSchema } from './recordSchemas';
 import type { CompletionListener } from './snapshot';
-import { findRowError, findRowsError, type Row } from './table';
+import type { Row } from './table';
 import { TABLES, type TableName } from './tables';
 
 const envelopeSchema = z.looseObject({ format: z.literal(PROGRESS_FILE_FORMAT) });
@@ -78,10 +78,10 @@ function assertValidRows(
 ): void {
   const table = TABLES[name];
   // Checking one row at a time is slow, and is needed only to locate an error.
-  const hasInvalidRow = findRowsError(table, rows.slice(startIndex, endIndex)) !== undefined;
+  const hasInvalidRow = table.findRowsError(rows.slice(startIndex, endIndex)) !== undefined;
   for (let index = startIndex; index < endIndex; index += 1) {
     const rowError =
-      (hasInvalidRow && findRowError(table, rows[index])) || findOrderError(rows, index);
+      (hasInvalidRow && table.findRowsError([rows[index]])) || findOrderError(rows, index);
     if (rowError) {
       throw new ProgressFileError(
         { kind: 'invalidData', section: name, rowNumber: index + 1 },

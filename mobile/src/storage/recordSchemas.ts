@@ -7,8 +7,8 @@ import type { IdCounters } from '@/domain/progress/progress';
 import { MAX_NEW_PER_DAY, ROMANIZATION_MODES, type Settings } from '@/domain/progress/settings';
 import { TOPIK_LEVELS } from '@/domain/words/word';
 
-/** The end of the year 9999. */
-export const MAX_TIMESTAMP = 253_402_300_799_999;
+import { MAX_TIMESTAMP } from './valueLimits';
+
 const LAST_MINUTE_OF_DAY = 24 * 60 - 1;
 
 export const timestampSchema = z.int().min(0).max(MAX_TIMESTAMP);

@@ -1,12 +1,13 @@
 import { EMPTY_COURSE_PROGRESS, type CourseProgress } from '@/domain/course/lessonProgress';
 import type { IdCounters } from '@/domain/progress/progress';
 import type { Settings } from '@/domain/progress/settings';
+import { getLastReviewId, type PackedCard } from '@/domain/scheduling/packedCard';
 
 import type { Generation } from './Generation';
 import type { JournaledStorage } from './JournaledStorage';
 import { readCourse, readSettings } from './readProgress';
 import { getChunkIndex, groupByChunk, type Row, type Table } from './table';
-import { cardTable, TABLE_NAMES, TABLES, type TableName } from './tables';
+import { TABLE_NAMES, TABLES, type TableName } from './tables';
 
 /** About 50 KB, which is serialized within a frame. */
 const CHUNKS_PER_BATCH = 10;
@@ -64,9 +65,8 @@ function* iterateRowBatches(table: Table<unknown>, rows: readonly Row[]): Genera
 
 /** A card may refer to a review that a corrupt chunk took with it; that id is not reused. */
 function getCounters(snapshot: ProgressSnapshot): IdCounters {
-  const columnIndex = cardTable.columns.findIndex(({ name }) => name === 'lastReviewId');
   const lastReviewId = snapshot.cards.reduce(
-    (maximum, row) => Math.max(maximum, row[columnIndex] ?? -1),
+    (maximum, row) => Math.max(maximum, getLastReviewId(row as PackedCard) ?? -1),
     snapshot.reviews.at(-1)?.[0] ?? -1,
   );
   const lastSessionId = snapshot.sessions.at(-1)?.[0] ?? -1;

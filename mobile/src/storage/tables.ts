@@ -1,7 +1,6 @@
 import type { DailyTotals } from '@/domain/progress/dailyTotals';
 import type { SessionRecord } from '@/domain/progress/progress';
 import {
-  CARD_STATES,
   GRADES,
   REVIEW_KINDS,
   type Card,
@@ -11,20 +10,17 @@ import {
 } from '@/domain/scheduling/card';
 import { packCard, unpackCard, type PackedCard } from '@/domain/scheduling/packedCard';
 import { MAX_INTERVAL_DAYS } from '@/domain/scheduling/scheduleCard';
-import { DAY_MS } from '@/domain/time/studyDay';
 import { WORD_COUNT } from '@/domain/words/wordIds';
 
-import { MAX_TIMESTAMP } from './recordSchemas';
-import type { Table } from './table';
+import { createRowsCheck } from './createRowsCheck';
+import { findCardRowsError } from './findCardRowsError';
+import type { Row, Table } from './table';
+import { MAX_COUNT, MAX_STUDY_DAY, MAX_TIMESTAMP, MIN_STUDY_DAY } from './valueLimits';
 
-// The bounds of stability in ts-fsrs, in days.
-const MIN_STABILITY = 0.001;
-const MAX_STABILITY = 36_500;
-
-const COUNT = { min: 0, max: 1e12 };
+const COUNT = { min: 0, max: MAX_COUNT };
 const FLAG = { min: 0, max: 1 };
 const TIMESTAMP = { min: 0, max: MAX_TIMESTAMP };
-const STUDY_DAY = { min: -1, max: Math.floor(MAX_TIMESTAMP / DAY_MS) };
+const STUDY_DAY = { min: MIN_STUDY_DAY, max: MAX_STUDY_DAY };
 const WORD_ID = { min: 1, max: WORD_COUNT };
 
 // Rows are validated before they are decoded, which makes the assertions below safe. They are
@@ -33,28 +29,7 @@ const WORD_ID = { min: 1, max: WORD_COUNT };
 export const cardTable: Table<Card> = {
   name: 'cards',
   chunkSize: 32,
-  columns: [
-    { name: 'wordId', ...WORD_ID },
-    { name: 'state', min: 0, max: CARD_STATES.length - 1 },
-    { name: 'stability', min: 0, max: MAX_STABILITY, allowsFraction: true },
-    { name: 'difficulty', min: 1, max: 10, allowsFraction: true },
-    { name: 'due', ...TIMESTAMP },
-    { name: 'lastReview', ...TIMESTAMP, allowsNull: true },
-    { name: 'lastStudyDay', ...STUDY_DAY, allowsNull: true },
-    { name: 'reps', ...COUNT },
-    { name: 'lapses', ...COUNT },
-    { name: 'romanizationVisible', ...FLAG },
-    { name: 'learningStepIndex', ...COUNT },
-    { name: 'consecutiveSuccessCount', ...COUNT },
-    { name: 'lastReviewId', ...COUNT, allowsNull: true },
-  ],
-  findConflict(row) {
-    if ((row[2] as number) >= MIN_STABILITY) {
-      return undefined;
-    }
-    const state = CARD_STATES[row[1] as number];
-    return state === 'new' || state === 'known' ? undefined : 'a scheduled card has no stability';
-  },
+  findRowsError: findCardRowsError,
   encodeRow: packCard,
   decodeRow: (row) => unpackCard(row as PackedCard),
 };
@@ -62,7 +37,7 @@ export const cardTable: Table<Card> = {
 export const reviewTable: Table<ReviewLog> = {
   name: 'reviews',
   chunkSize: 100,
-  columns: [
+  findRowsError: createRowsCheck([
     { name: 'id', ...COUNT },
     { name: 'wordId', ...WORD_ID },
     { name: 'grade', min: 0, max: GRADES.length - 1 },
@@ -74,7 +49,7 @@ export const reviewTable: Table<ReviewLog> = {
     { name: 'durationMs', ...COUNT },
     // A distance is shorter than an id and cannot form a cycle. 0 marks a word's first review.
     { name: 'previousReviewDistance', ...COUNT },
-  ],
+  ]),
   encodeRow: (review) => [
     Number(review.id),
     Number(review.wordId),
@@ -101,27 +76,31 @@ export const reviewTable: Table<ReviewLog> = {
   }),
 };
 
+function findTotalsConflict(row: Row): string | undefined {
+  if (row[1] === 0 && row[6] === 0) {
+    return 'a day has neither a review nor a lesson';
+  }
+  return (row[4] as number) > (row[3] as number)
+    ? 'lapseCount exceeds recallAttemptCount'
+    : undefined;
+}
+
 export const dailyTotalsTable: Table<DailyTotals> = {
   name: 'dailyTotals',
   chunkSize: 32,
-  columns: [
-    { name: 'studyDay', ...STUDY_DAY },
-    { name: 'reviewCount', ...COUNT },
-    { name: 'newCardCount', ...COUNT },
-    { name: 'recallAttemptCount', ...COUNT },
-    { name: 'lapseCount', ...COUNT },
-    { name: 'reviewDurationMs', ...COUNT },
-    { name: 'lessonCount', ...COUNT },
-    { name: 'lessonDurationMs', ...COUNT },
-  ],
-  findConflict(row) {
-    if (row[1] === 0 && row[6] === 0) {
-      return 'a day has neither a review nor a lesson';
-    }
-    return (row[4] as number) > (row[3] as number)
-      ? 'lapseCount exceeds recallAttemptCount'
-      : undefined;
-  },
+  findRowsError: createRowsCheck(
+    [
+      { name: 'studyDay', ...STUDY_DAY },
+      { name: 'reviewCount', ...COUNT },
+      { name: 'newCardCount', ...COUNT },
+      { name: 'recallAttemptCount', ...COUNT },
+      { name: 'lapseCount', ...COUNT },
+      { name: 'reviewDurationMs', ...COUNT },
+      { name: 'lessonCount', ...COUNT },
+      { name: 'lessonDurationMs', ...COUNT },
+    ],
+    findTotalsConflict,
+  ),
   encodeRow: (totals) => [
     totals.studyDay,
     totals.reviewCount,
@@ -147,14 +126,14 @@ export const dailyTotalsTable: Table<DailyTotals> = {
 export const sessionTable: Table<SessionRecord> = {
   name: 'sessions',
   chunkSize: 32,
-  columns: [
+  findRowsError: createRowsCheck([
     { name: 'id', ...COUNT },
     { name: 'startedAt', ...TIMESTAMP },
     { name: 'endedAt', ...TIMESTAMP, allowsNull: true },
     { name: 'reviews', ...COUNT },
     { name: 'newCards', ...COUNT },
     { name: 'isFree', ...FLAG },
-  ],
+  ]),
   encodeRow: (session) => [
     Number(session.id),
     session.startedAt,

@@ -67,6 +67,10 @@ export function getListNumber(card: PackedCard): number {
   return card[0];
 }
 
+export function getLastReviewId(card: PackedCard): number | null {
+  return card[12];
+}
+
 /** A word with no card is new. */
 export function getCardState(card: PackedCard | undefined): CardState {
   return card === undefined ? 'new' : (CARD_STATES[card[1]] as CardState);
