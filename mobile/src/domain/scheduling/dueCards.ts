@@ -2,7 +2,10 @@ import type { CardTable } from '../progress/progress';
 import { getDueTime, type PackedCard } from './packedCard';
 
 export function filterDueCards(cards: CardTable, timestamp: number): PackedCard[] {
-  return cards.filter((card): card is PackedCard => getDueTime(card) <= timestamp);
+  return cards.filter((card): card is PackedCard => {
+    const dueTime = getDueTime(card);
+    return dueTime <= timestamp && dueTime !== Infinity;
+  });
 }
 
 /** Returns the earliest due time of any scheduled card, or null if none is scheduled. */
