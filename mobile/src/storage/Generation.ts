@@ -1,7 +1,9 @@
+import { concatArrays } from '@/domain/concatArrays';
+
 import type { JournaledStorage, Write } from './JournaledStorage';
 import { getChunkKeyPrefix, getRecordKey } from './keys';
 import { serializeValue, type Validator } from './storedValue';
-import { concatArrays, groupByChunk, validateRows, type Row, type Table } from './table';
+import { groupByChunk, validateRows, type Row, type Table } from './table';
 
 /** The new row for an id, or null to delete it. */
 export type RowChange = [id: number, row: Row | null];

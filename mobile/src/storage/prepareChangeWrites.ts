@@ -1,10 +1,11 @@
+import { concatArrays } from '@/domain/concatArrays';
 import { hasActivity } from '@/domain/progress/dailyTotals';
 import type { ProgressChange } from '@/domain/progress/progress';
 import { getListNumber, needsRecord } from '@/domain/scheduling/packedCard';
 
 import type { Generation, RowChange } from './Generation';
 import type { Write } from './JournaledStorage';
-import { concatArrays, groupByChunk, type Table } from './table';
+import { groupByChunk, type Table } from './table';
 import { cardTable, dailyTotalsTable, reviewTable, sessionTable } from './tables';
 
 const RECORD_NAMES = ['course', 'settings', 'counters'] as const;

@@ -39,8 +39,3 @@ export function groupByChunk<Item>(
   });
   return chunks;
 }
-
-/** `concat` copies whole arrays natively, where `flat` visits each element. */
-export function concatArrays<Item>(arrays: readonly Item[][]): Item[] {
-  return ([] as Item[]).concat(...arrays);
-}

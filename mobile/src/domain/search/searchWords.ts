@@ -1,3 +1,4 @@
+import { concatArrays } from '../concatArrays';
 import type { Word } from '../words/word';
 import type { SearchIndex } from './createSearchIndex';
 import { parseQuery } from './parseQuery';
@@ -34,7 +35,7 @@ const LAST_INITIAL_CODE = 0x1112;
  */
 export function searchWords(indexes: readonly SearchIndex[], query: string): Word[] {
   if (query.length > MAX_QUERY_LENGTH) return [];
-  if (query.trim() === '') return concatWords(indexes.map(({ words }) => words));
+  if (query.trim() === '') return concatArrays(indexes.map(({ words }) => words));
 
   const terms = parseQuery(query);
   const wordsByRank = Array.from({ length: NO_MATCH_RANK }, (): Word[] => []);
@@ -49,12 +50,7 @@ export function searchWords(indexes: readonly SearchIndex[], query: string): Wor
       if (rank !== NO_MATCH_RANK) wordsByRank[rank]?.push(words[row] as Word);
     }
   }
-  return concatWords(wordsByRank);
-}
-
-/** `concat` copies whole arrays natively, where `flat` visits each element. */
-function concatWords(groups: readonly (readonly Word[])[]): Word[] {
-  return ([] as Word[]).concat(...groups);
+  return concatArrays(wordsByRank);
 }
 
 /** Lowers `rankByRow` for each match of `term` that follows `anchor`. */
