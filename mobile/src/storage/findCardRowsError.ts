@@ -14,8 +14,9 @@ const { isFinite, isInteger } = Number;
 
 /** `card` has the right length, but its values are not yet known to be numbers. */
 function findInvalidColumn(card: PackedCard): string | undefined {
-  const { 0: wordId, 1: state, 2: stability, 3: difficulty, 4: due, 5: time, 6: day } = card;
-  const { 7: reps, 8: lapses, 9: flag, 10: stepIndex, 11: successCount, 12: reviewId } = card;
+  const { 0: wordId, 1: state, 2: stability, 3: difficulty, 4: due, 5: lastReview } = card;
+  const { 6: lastStudyDay, 7: reps, 8: lapses, 9: romanizationVisible } = card;
+  const { 10: stepIndex, 11: successCount, 12: lastReviewId } = card;
   if (!isInteger(wordId) || wordId < 1 || wordId > WORD_COUNT) {
     return 'wordId';
   }
@@ -34,10 +35,16 @@ function findInvalidColumn(card: PackedCard): string | undefined {
   if (!isInteger(due) || due < 0 || due > MAX_TIMESTAMP) {
     return 'due';
   }
-  if (time !== null && (!isInteger(time) || time < 0 || time > MAX_TIMESTAMP)) {
+  if (
+    lastReview !== null &&
+    (!isInteger(lastReview) || lastReview < 0 || lastReview > MAX_TIMESTAMP)
+  ) {
     return 'lastReview';
   }
-  if (day !== null && (!isInteger(day) || day < MIN_STUDY_DAY || day > MAX_STUDY_DAY)) {
+  if (
+    lastStudyDay !== null &&
+    (!isInteger(lastStudyDay) || lastStudyDay < MIN_STUDY_DAY || lastStudyDay > MAX_STUDY_DAY)
+  ) {
     return 'lastStudyDay';
   }
   if (!isInteger(reps) || reps < 0 || reps > MAX_COUNT) {
@@ -46,7 +53,7 @@ function findInvalidColumn(card: PackedCard): string | undefined {
   if (!isInteger(lapses) || lapses < 0 || lapses > MAX_COUNT) {
     return 'lapses';
   }
-  if (flag !== 0 && flag !== 1) {
+  if (romanizationVisible !== 0 && romanizationVisible !== 1) {
     return 'romanizationVisible';
   }
   if (!isInteger(stepIndex) || stepIndex < 0 || stepIndex > MAX_COUNT) {
@@ -55,7 +62,10 @@ function findInvalidColumn(card: PackedCard): string | undefined {
   if (!isInteger(successCount) || successCount < 0 || successCount > MAX_COUNT) {
     return 'consecutiveSuccessCount';
   }
-  if (reviewId !== null && (!isInteger(reviewId) || reviewId < 0 || reviewId > MAX_COUNT)) {
+  if (
+    lastReviewId !== null &&
+    (!isInteger(lastReviewId) || lastReviewId < 0 || lastReviewId > MAX_COUNT)
+  ) {
     return 'lastReviewId';
   }
   return undefined;
