@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
+import { FittedText } from '@/components/FittedText';
 import { RaisedPressable } from '@/components/RaisedPressable';
 import { GRADES, type Card, type Grade } from '@/domain/scheduling/card';
 import { previewInterval } from '@/domain/scheduling/scheduleCard';
@@ -10,9 +10,6 @@ import { TONES } from '@/theme/tones';
 
 import { formatInterval } from '../formatting/formatText';
 import { GRADE_STYLES } from '../wordCard/gradeStyles';
-
-/** Four buttons share one row, so large text shrinks to fit on a narrow phone. */
-const FITTED_TEXT_PROPS = { isCompact: true, adjustsFontSizeToFit: true, numberOfLines: 1 };
 
 interface GradeButtonsProps {
   card: Card;
@@ -35,13 +32,13 @@ export function GradeButtons({ card, onGrade }: GradeButtonsProps): ReactElement
             className="min-h-16 flex-1"
             faceClassName={`justify-center rounded-tile py-1.5 ${outlineClassName}`}
           >
-            <View className="mx-1 items-center">
-              <AppText {...FITTED_TEXT_PROPS} weight="heavy" color={textColor}>
+            <View className="mx-1">
+              <FittedText isCompact weight="heavy" color={textColor} className="text-center">
                 {label}
-              </AppText>
-              <AppText {...FITTED_TEXT_PROPS} variant="small" color={textColor}>
+              </FittedText>
+              <FittedText isCompact variant="small" color={textColor} className="text-center">
                 {interval}
-              </AppText>
+              </FittedText>
             </View>
           </RaisedPressable>
         );
