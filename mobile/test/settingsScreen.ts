@@ -1,10 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeServices } from './fakes/createFakeServices';
-import { advanceTimers, renderApp, seedLearner } from './renderApp';
+import { pressControls } from './pressControls';
+import { renderApp, seedLearner } from './renderApp';
 import { completeSession, grantLifetime } from './stores';
-
-const DIALOG_TRANSITION_MS = 500;
 
 /** Opens Settings for a learner with a lifetime plan, one lesson and ten graded words. */
 export async function openSettings() {
@@ -18,18 +17,11 @@ export async function openSettings() {
   return { services, ...(await renderApp(services, '/settings')) };
 }
 
-/** Presses a control, and waits for the dialog that it opens or closes. */
-export async function pressControl(label: string) {
-  fireEvent.press(screen.getByLabelText(label));
-  await advanceTimers();
-  await advanceTimers(DIALOG_TRANSITION_MS);
-}
-
 export function getConfirmationField() {
   return screen.getByLabelText('Type ERASE to confirm');
 }
 
 export async function typeConfirmation(text: string) {
-  await pressControl('Erase all progress');
+  await pressControls('Erase all progress');
   fireEvent.changeText(getConfirmationField(), text);
 }

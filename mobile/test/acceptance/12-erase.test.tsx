@@ -4,12 +4,8 @@ import { getLessonProgress } from '@/domain/course/lessonProgress';
 import { createEmptySnapshot } from '@/storage/snapshot';
 
 import { advanceTimers, pressButton } from '../renderApp';
-import {
-  getConfirmationField,
-  openSettings,
-  pressControl,
-  typeConfirmation,
-} from '../settingsScreen';
+import { pressControls } from '../pressControls';
+import { getConfirmationField, openSettings, typeConfirmation } from '../settingsScreen';
 import { getProgress, launchStores, readSnapshot } from '../stores';
 
 it('makes every card new and resets the lessons, and keeps the entitlement', async () => {
@@ -17,7 +13,7 @@ it('makes every card new and resets the lessons, and keeps the entitlement', asy
   const { settings } = getProgress(stores);
 
   await typeConfirmation('ERASE');
-  await pressControl('Erase');
+  await pressControls('Erase');
 
   unmount();
   const restartedStores = await launchStores(services);
@@ -31,7 +27,7 @@ it('makes every card new and resets the lessons, and keeps the entitlement', asy
 
 it('enables Erase only for the word ERASE', async () => {
   await openSettings();
-  await pressControl('Erase all progress');
+  await pressControls('Erase all progress');
 
   const acceptedTexts = ['', 'ERAS', 'erase', 'ERASED', 'ERASE', 'ERASE '].filter((text) => {
     fireEvent.changeText(getConfirmationField(), text);
@@ -45,9 +41,9 @@ it('clears the field and keeps the progress when cancelled and reopened', async 
   const { stores, getPathname } = await openSettings();
   await typeConfirmation('ERASE');
 
-  await pressControl('Cancel');
+  await pressControls('Cancel');
   expect(screen.queryByText('Erase all progress?')).toBeNull();
-  await pressControl('Erase all progress');
+  await pressControls('Erase all progress');
 
   expect(getConfirmationField()).toHaveDisplayValue('');
   expect((await readSnapshot(stores)).cards).toHaveLength(10);
@@ -56,8 +52,8 @@ it('clears the field and keeps the progress when cancelled and reopened', async 
 
 it('returns to Home only after the reopened dialog has closed', async () => {
   const { stores, getPathname } = await openSettings();
-  await pressControl('Erase all progress');
-  await pressControl('Cancel');
+  await pressControls('Erase all progress');
+  await pressControls('Cancel');
   await typeConfirmation('ERASE');
 
   await pressButton('Erase');
@@ -73,11 +69,11 @@ it('shows a failed erase, keeps the progress, and succeeds on a retry', async ()
   await typeConfirmation('ERASE');
   services.storage.failWritesAfter(0);
 
-  await pressControl('Erase');
+  await pressControls('Erase');
   services.storage.restoreWrites();
   expect(screen.getByText('Couldn’t erase')).toBeOnTheScreen();
   expect((await readSnapshot(stores)).cards).toHaveLength(10);
-  await pressControl('Erase');
+  await pressControls('Erase');
 
   expect((await readSnapshot(stores)).cards).toEqual([]);
 });

@@ -2,15 +2,16 @@ import { screen } from '@testing-library/react-native';
 
 import { createPickedFile, editFixture, VERSION_1_TEXT } from '../../../test/progressFiles';
 import { advanceTimers } from '../../../test/renderApp';
-import { openSettings, pressControl, typeConfirmation } from '../../../test/settingsScreen';
+import { pressControls } from '../../../test/pressControls';
+import { openSettings, typeConfirmation } from '../../../test/settingsScreen';
 import { getProgress, getWordCard, readSnapshot } from '../../../test/stores';
 
 async function chooseFile(file: ReturnType<typeof createPickedFile> | undefined) {
   const app = await openSettings();
   const previousValues = new Map(app.services.storage.values);
   app.services.files.pickFile.mockResolvedValue(file);
-  await pressControl('Import progress');
-  await pressControl('Choose file');
+  await pressControls('Import progress');
+  await pressControls('Choose file');
   return { ...app, previousValues };
 }
 
@@ -18,9 +19,9 @@ describe('settings', () => {
   it('stores the daily limit and shows its cost at the learner’s pace', async () => {
     const { stores } = await openSettings();
 
-    await pressControl('New words a day');
-    await pressControl('20 a day');
-    await pressControl('One word more');
+    await pressControls('New words a day');
+    await pressControls('20 a day');
+    await pressControls('One word more');
 
     expect((await readSnapshot(stores)).settings.newPerDay).toBe(21);
     expect(screen.getByText('About 22 min a day after a year')).toBeOnTheScreen();
@@ -32,9 +33,9 @@ describe('settings', () => {
   ])('stops the stepper at "%s"', async (preset, stepper, expectedLimit, expectedCost) => {
     const { stores } = await openSettings();
 
-    await pressControl('New words a day');
-    await pressControl(preset);
-    await pressControl(stepper);
+    await pressControls('New words a day');
+    await pressControls(preset);
+    await pressControls(stepper);
 
     expect(getProgress(stores).settings.newPerDay).toBe(expectedLimit);
     expect(screen.getByText(expectedCost)).toBeOnTheScreen();
@@ -43,11 +44,11 @@ describe('settings', () => {
   it('stores the starting level, romanization mode and autoplay', async () => {
     const { stores } = await openSettings();
 
-    await pressControl('Starting level');
-    await pressControl('TOPIK 3. Intermediate, 1,655 words.');
-    await pressControl('Romanization');
-    await pressControl('Never. Hidden on every card.');
-    await pressControl('Autoplay audio');
+    await pressControls('Starting level');
+    await pressControls('TOPIK 3. Intermediate, 1,655 words.');
+    await pressControls('Romanization');
+    await pressControls('Never. Hidden on every card.');
+    await pressControls('Autoplay audio');
 
     expect((await readSnapshot(stores)).settings).toMatchObject({
       startLevel: 3,
@@ -59,7 +60,7 @@ describe('settings', () => {
   it('opens Upgrade from the current plan', async () => {
     const { getPathname } = await openSettings();
 
-    await pressControl('Lifetime plan');
+    await pressControls('Lifetime plan');
 
     expect(getPathname()).toBe('/upgrade');
   });
@@ -67,7 +68,7 @@ describe('settings', () => {
   it('credits the word list and discloses model-written content in About', async () => {
     await openSettings();
 
-    await pressControl('About Moasori');
+    await pressControls('About Moasori');
 
     expect(
       screen.getByText(/National Institute of Korean Language.*KOGL Type 1/),
@@ -80,8 +81,8 @@ describe('export', () => {
   it('shares the progress and then closes the dialog', async () => {
     const { services, stores } = await openSettings();
 
-    await pressControl('Export progress');
-    await pressControl('Save or share file');
+    await pressControls('Export progress');
+    await pressControls('Save or share file');
     await advanceTimers(1000);
 
     const [, text] = services.files.shareJsonFile.mock.calls[0];
@@ -93,8 +94,8 @@ describe('export', () => {
     const { services } = await openSettings();
     services.files.shareJsonFile.mockReturnValue(new Promise(() => undefined));
 
-    await pressControl('Export progress');
-    await pressControl('Save or share file');
+    await pressControls('Export progress');
+    await pressControls('Save or share file');
     await advanceTimers(1000);
 
     expect(screen.getByLabelText('Preparing your file…')).toBeOnTheScreen();
@@ -104,8 +105,8 @@ describe('export', () => {
     const { services } = await openSettings();
     services.files.shareJsonFile.mockRejectedValue(new Error('No space left on device.'));
 
-    await pressControl('Export progress');
-    await pressControl('Save or share file');
+    await pressControls('Export progress');
+    await pressControls('Save or share file');
 
     expect(screen.getByText('Couldn’t export')).toBeOnTheScreen();
   });
@@ -118,7 +119,7 @@ describe('import', () => {
     expect(screen.getByLabelText(/^This phone: 10 words, 10 reviews, 1 of 6/)).toBeOnTheScreen();
     expect(screen.getByLabelText(/^The file: 6 words, 9 reviews.*Mar 4, 2027/)).toBeOnTheScreen();
     expect(screen.getByText('Some progress will be lost')).toBeOnTheScreen();
-    await pressControl('Cancel');
+    await pressControls('Cancel');
 
     expect(services.storage.values).toEqual(previousValues);
   });
@@ -126,9 +127,9 @@ describe('import', () => {
   it('replaces the progress and settings once confirmed', async () => {
     const { stores } = await chooseFile(createPickedFile(VERSION_1_TEXT));
 
-    await pressControl('Replace progress');
+    await pressControls('Replace progress');
     expect(screen.getByText('Progress imported')).toBeOnTheScreen();
-    await pressControl('Done');
+    await pressControls('Done');
 
     expect(getWordCard(stores, '98').state).toBe('relearning');
     expect(screen.getByLabelText('Romanization')).toHaveAccessibilityValue({ text: 'Always' });
@@ -137,8 +138,8 @@ describe('import', () => {
   it('starts again from the first step when reopened', async () => {
     await chooseFile(createPickedFile(VERSION_1_TEXT));
 
-    await pressControl('Cancel');
-    await pressControl('Import progress');
+    await pressControls('Cancel');
+    await pressControls('Import progress');
 
     expect(screen.getByLabelText('Choose file')).toBeEnabled();
   });
@@ -172,8 +173,8 @@ describe('import', () => {
     const { services } = await openSettings();
     services.files.pickFile.mockReturnValue(new Promise(() => undefined));
 
-    await pressControl('Import progress');
-    await pressControl('Choose file');
+    await pressControls('Import progress');
+    await pressControls('Choose file');
 
     expect(screen.getByLabelText('Cancel')).toBeDisabled();
   });
@@ -182,8 +183,8 @@ describe('import', () => {
     const { services } = await openSettings();
     services.files.pickFile.mockRejectedValue(new Error('No activity found.'));
 
-    await pressControl('Import progress');
-    await pressControl('Choose file');
+    await pressControls('Import progress');
+    await pressControls('Choose file');
 
     expect(screen.getByText('Couldn’t open your files')).toBeOnTheScreen();
   });
@@ -192,10 +193,10 @@ describe('import', () => {
     const { services } = await chooseFile(createPickedFile(VERSION_1_TEXT));
     services.storage.failWritesAfter(0);
 
-    await pressControl('Replace progress');
+    await pressControls('Replace progress');
     expect(screen.getByText('Couldn’t import')).toBeOnTheScreen();
     services.storage.restoreWrites();
-    await pressControl('Replace progress');
+    await pressControls('Replace progress');
 
     expect(screen.getByText('Progress imported')).toBeOnTheScreen();
   });
@@ -207,7 +208,7 @@ it('disables Cancel while an erase is running', async () => {
   jest.spyOn(repository, 'replaceProgress').mockReturnValue(new Promise(() => undefined));
   await typeConfirmation('ERASE');
 
-  await pressControl('Erase');
+  await pressControls('Erase');
 
   expect(screen.getByLabelText('Cancel')).toBeDisabled();
 });

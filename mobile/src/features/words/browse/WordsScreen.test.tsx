@@ -14,7 +14,7 @@ import {
   launchStores,
   listCards,
 } from '../../../../test/stores';
-import { pressControls } from '../../../../test/wordScreens';
+import { pressControls } from '../../../../test/pressControls';
 
 // Jest has no layout engine. These sizes make FlashList mount a few rows.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({

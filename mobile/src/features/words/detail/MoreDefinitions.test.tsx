@@ -8,7 +8,7 @@ import {
 } from '../../../../test/fakes/FakeDefinitionsClient';
 import { advanceTimers, renderApp, seedLearner } from '../../../../test/renderApp';
 import { launchStores } from '../../../../test/stores';
-import { pressControls, SETTLE_DURATION_MS } from '../../../../test/wordScreens';
+import { pressControls, SETTLE_DURATION_MS } from '../../../../test/pressControls';
 
 const WORD_ID = '1';
 const BUTTON_LABEL = /^More definitions/;

@@ -14,7 +14,7 @@ import {
   launchStores,
   readSnapshot,
 } from '../../../../test/stores';
-import { pressControls } from '../../../../test/wordScreens';
+import { pressControls } from '../../../../test/pressControls';
 
 const FIRST_WORD = loadLevel(1)[0]!;
 const findBySpelling = (spelling: string) =>
