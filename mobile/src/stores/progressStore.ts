@@ -7,6 +7,7 @@ import {
   getCard,
   getMoment,
   getPackedCard,
+  getWordState,
   type CardTable,
   type Progress,
   type ProgressChange,
@@ -14,7 +15,7 @@ import {
 import { recordLessonAttempt, type LessonAttempt } from '@/domain/progress/recordLessonAttempt';
 import type { Settings } from '@/domain/progress/settings';
 import { resetCard } from '@/domain/scheduling/card';
-import { getCardState, markCardKnown, packCard } from '@/domain/scheduling/packedCard';
+import { markCardKnown, packCard } from '@/domain/scheduling/packedCard';
 import type { Moment } from '@/domain/time/studyDay';
 import {
   createEmptySnapshot,
@@ -119,7 +120,7 @@ export function createProgressStore(
       restoreMarkedCards: (wordIds, previousCards) =>
         get().changeProgress(({ cards }) => ({
           cards: wordIds
-            .filter((wordId) => getCardState(cards[Number(wordId)]) === 'known')
+            .filter((wordId) => getWordState(cards, wordId) === 'known')
             .map((wordId) => getPackedCard(previousCards, wordId)),
         })),
 

@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { loadLevel } from '@/content/words';
 import { getSessionAccess } from '@/domain/entitlement/entitlement';
-import { getCard, type Progress, type ProgressChange } from '@/domain/progress/progress';
+import { getWordState, type Progress, type ProgressChange } from '@/domain/progress/progress';
 import type { Grade } from '@/domain/scheduling/card';
 import {
   createSession,
@@ -153,7 +153,7 @@ export function createSessionStore({
 
       markCurrentKnown: (presentationId) =>
         actOnCurrentCard(presentationId, (session, { wordId }, progress) =>
-          getCard(progress.cards, wordId).state === 'new'
+          getWordState(progress.cards, wordId) === 'new'
             ? markNewCardKnown(session, progress, wordId)
             : undefined,
         ),

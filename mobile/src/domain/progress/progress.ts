@@ -4,9 +4,10 @@ import {
   LESSON_COUNT,
   type CourseProgress,
 } from '../course/lessonProgress';
-import type { Card, ReviewLog } from '../scheduling/card';
+import type { Card, CardState, ReviewLog } from '../scheduling/card';
 import {
   createPackedCard,
+  getCardState,
   getListNumber,
   needsRecord,
   unpackCard,
@@ -81,6 +82,11 @@ export function getPackedCard(cards: CardTable, wordId: string): PackedCard {
 
 export function getCard(cards: CardTable, wordId: string): Card {
   return unpackCard(getPackedCard(cards, wordId));
+}
+
+/** Unlike `getCard`, it allocates nothing. */
+export function getWordState(cards: CardTable, wordId: string): CardState {
+  return getCardState(cards[Number(wordId)]);
 }
 
 /** True while the alphabet course is neither finished nor skipped. */

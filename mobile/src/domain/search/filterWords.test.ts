@@ -2,11 +2,11 @@ import fc from 'fast-check';
 
 import { loadLevel } from '@/content/words';
 
-import { createCardTable } from '../progress/progress';
+import { createCardTable, getWordState } from '../progress/progress';
 import { CARD_STATES, createNewCard } from '../scheduling/card';
 import { packCard } from '../scheduling/packedCard';
 import { createSearchIndex } from './createSearchIndex';
-import { EMPTY_FILTER, filterWords, getWordState } from './filterWords';
+import { EMPTY_FILTER, filterWords } from './filterWords';
 
 const LEVELS = [1, 2] as const;
 const indexes = LEVELS.map((level) => createSearchIndex(loadLevel(level)));
@@ -45,7 +45,8 @@ it('keeps exactly the matches of the level and the state, in their ranked order'
 
       expect(filterWords(indexes, cards, filter)).toEqual(
         matches.filter(
-          (word) => word.topikLevel === filter.level && getWordState(cards, word) === filter.state,
+          (word) =>
+            word.topikLevel === filter.level && getWordState(cards, word.id) === filter.state,
         ),
       );
     }),

@@ -1,6 +1,5 @@
-import type { CardTable } from '../progress/progress';
+import { getWordState, type CardTable } from '../progress/progress';
 import type { CardState } from '../scheduling/card';
-import { getCardState } from '../scheduling/packedCard';
 import type { TopikLevel, Word } from '../words/word';
 import type { SearchIndex } from './createSearchIndex';
 import { searchWords } from './searchWords';
@@ -14,11 +13,6 @@ export interface WordFilter {
 
 export const EMPTY_FILTER: WordFilter = { query: '', level: null, state: null };
 
-/** Unlike `getCard`, it allocates nothing. */
-export function getWordState(cards: CardTable, word: Word): CardState {
-  return getCardState(cards[Number(word.id)]);
-}
-
 /** Returns the words that match all of `filter`, best match first. Each index holds one level. */
 export function filterWords(
   indexes: readonly SearchIndex[],
@@ -29,5 +23,7 @@ export function filterWords(
     ({ words }) => level === null || words[0]?.topikLevel === level,
   );
   const matches = searchWords(levelIndexes, query);
-  return state === null ? matches : matches.filter((word) => getWordState(cards, word) === state);
+  return state === null
+    ? matches
+    : matches.filter((word) => getWordState(cards, word.id) === state);
 }

@@ -2,6 +2,7 @@ import { getDailyTotals } from '../progress/dailyTotals';
 import {
   getCard,
   getPackedCard,
+  getWordState,
   type Progress,
   type ProgressChange,
   type SessionRecord,
@@ -72,7 +73,7 @@ export function createSession(
  * or a clock or limit change exhausts the allowance.
  */
 export function isGradable(progress: Progress, wordId: string, now: Moment): boolean {
-  const { state } = getCard(progress.cards, wordId);
+  const state = getWordState(progress.cards, wordId);
   return state === 'new' ? getNewCardAllowance(progress, now.studyDay) > 0 : state !== 'known';
 }
 

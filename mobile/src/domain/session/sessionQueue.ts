@@ -1,8 +1,8 @@
-import type { Progress } from '../progress/progress';
+import { getWordState, type Progress } from '../progress/progress';
 import type { ReviewKind } from '../scheduling/card';
 import { filterDueCards } from '../scheduling/dueCards';
 import { iterateOpenLevels } from '../scheduling/newCards';
-import { getCardState, getDueTime, getListNumber } from '../scheduling/packedCard';
+import { getDueTime, getListNumber } from '../scheduling/packedCard';
 import type { TopikLevel, Word } from '../words/word';
 import { findWordLevel } from '../words/wordIds';
 import { isBuildEligible } from './buildExercise';
@@ -47,7 +47,7 @@ export function listNewItems(
   const queuedWordIds = new Set(queuedItems.map((item) => item.wordId));
   for (const { level } of iterateOpenLevels(progress)) {
     for (const [index, word] of loadLevel(level).entries()) {
-      if (getCardState(progress.cards[Number(word.id)]) === 'new' && !queuedWordIds.has(word.id)) {
+      if (getWordState(progress.cards, word.id) === 'new' && !queuedWordIds.has(word.id)) {
         const isBuild = isBuildEligible(word) && (index + 1) % BUILD_PERIOD === 0;
         items.push({ wordId: word.id, kind: isBuild ? 'build' : 'flip' });
         if (items.length === count) {

@@ -2,8 +2,8 @@ import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/
 import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { Keyboard, View } from 'react-native';
 
-import type { CardTable } from '@/domain/progress/progress';
-import { getWordState, type WordFilter } from '@/domain/search/filterWords';
+import { getWordState, type CardTable } from '@/domain/progress/progress';
+import type { WordFilter } from '@/domain/search/filterWords';
 import type { Word } from '@/domain/words/word';
 
 import { WordRow } from '../WordRow';
@@ -48,7 +48,7 @@ export function WordList({
       >
         <WordRow
           word={word}
-          state={getWordState(cards, word)}
+          state={getWordState(cards, word.id)}
           isSelected={selectedIds?.has(word.id)}
           onToggle={toggleWord}
         />

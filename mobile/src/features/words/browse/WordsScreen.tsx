@@ -7,7 +7,8 @@ import { Screen } from '@/components/Screen';
 import { TextButton } from '@/components/TextButton';
 import { TitleHeader } from '@/components/TitleHeader';
 import { useChangeAnnouncement } from '@/components/useAnnouncement';
-import { EMPTY_FILTER, filterWords, getWordState } from '@/domain/search/filterWords';
+import { getWordState } from '@/domain/progress/progress';
+import { EMPTY_FILTER, filterWords } from '@/domain/search/filterWords';
 import { formatCount } from '@/features/formatting/formatText';
 import { useProgress } from '@/stores/useProgress';
 
@@ -36,7 +37,7 @@ export function WordsScreen(): ReactElement {
   function renderFooter(): ReactElement | null {
     if (selectedIds) {
       const selectResults = (): void => {
-        const results = words.filter((word) => getWordState(cards, word) !== 'known');
+        const results = words.filter((word) => getWordState(cards, word.id) !== 'known');
         selectWords([...selectedIds].concat(results.map((word) => word.id)));
       };
       return (

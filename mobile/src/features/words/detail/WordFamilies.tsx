@@ -4,8 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Panel } from '@/components/Panel';
 import { TextButton } from '@/components/TextButton';
-import type { CardTable } from '@/domain/progress/progress';
-import { getWordState } from '@/domain/search/filterWords';
+import { getWordState, type CardTable } from '@/domain/progress/progress';
 import { searchWords } from '@/domain/search/searchWords';
 import type { Word } from '@/domain/words/word';
 import { findWordFamilies, type WordFamily } from '@/domain/words/wordFamilies';
@@ -47,7 +46,7 @@ function FamilyPanel({ family, cards }: FamilyPanelProps): ReactElement {
       </View>
       {words.slice(0, rowLimit).map((word) => (
         <View key={word.id} className="border-t border-border">
-          <WordRow word={word} state={getWordState(cards, word)} />
+          <WordRow word={word} state={getWordState(cards, word.id)} />
         </View>
       ))}
       {words.length > rowLimit && (
